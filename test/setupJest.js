@@ -1,0 +1,5 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({ seed: 20270108, numRuns: 100 });
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
