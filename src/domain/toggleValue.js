@@ -1,0 +1,4 @@
+/** Returns a copy of `values` with `value` removed if present and appended otherwise. */
+export function toggleValue(values, value) {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

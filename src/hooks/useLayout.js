@@ -1,0 +1,23 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '../constants/metrics';
+
+/** `bottomInset` is the height that content must leave free: the home bar, and the floating tab bar inside a tab. */
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isInsideTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeBottom = Math.max(insets.bottom, SPACE.lg);
+
+  return {
+    width,
+    height,
+    fontScale,
+    insets,
+    isTablet: width >= SIZE.tabletBreakpoint,
+    safeBottom,
+    bottomInset: isInsideTab ? safeBottom + SIZE.tabBar + SPACE.md : safeBottom,
+  };
+}

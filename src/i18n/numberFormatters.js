@@ -1,0 +1,45 @@
+import { getCurrencyExponent, toMajorUnits } from '../domain/money';
+
+const MISSING_VALUE = '–';
+const RATE_EXTRA_DECIMALS = 4;
+
+/** Returns the number and money formatters for a device locale and a farm currency. `null` formats as a dash. */
+export function createNumberFormatters({ locale, currency }) {
+  const exponent = getCurrencyExponent(currency);
+  // Constructing an Intl.NumberFormat costs far more than calling one.
+  const formatCache = new Map();
+
+  function formatValue(value, style, minimumFractionDigits, maximumFractionDigits) {
+    if (value === null) {
+      return MISSING_VALUE;
+    }
+    const cacheKey = `${style} ${minimumFractionDigits} ${maximumFractionDigits}`;
+    if (!formatCache.has(cacheKey)) {
+      const options = { style, currency, minimumFractionDigits, maximumFractionDigits };
+      formatCache.set(cacheKey, new Intl.NumberFormat(locale.languageTag, options));
+    }
+    return formatCache.get(cacheKey).format(value);
+  }
+
+  function formatMinorUnits(minorUnits, style, maxDecimals = exponent) {
+    return formatValue(minorUnits === null ? null : toMajorUnits(minorUnits, currency), style, exponent, maxDecimals);
+  }
+
+  const formatFixed = (value, decimals) => formatValue(value, 'decimal', decimals, decimals);
+  const formatNumber = (value, maxDecimals = 0) => formatValue(value, 'decimal', 0, maxDecimals);
+  const formatVolumeNumber = (volumeM3) => formatNumber(volumeM3, Math.abs(volumeM3) < 10 ? 3 : 1);
+
+  return {
+    decimalSeparator: locale.decimalSeparator,
+    currencySymbol: formatValue(0, 'currency', 0, 0).replace(formatNumber(0), '').trim(),
+    formatFixed,
+    formatNumber,
+    formatVolumeNumber,
+    formatVolume: (volumeM3) => `${formatVolumeNumber(volumeM3)} m³`,
+    formatArea: (areaHa) => `${formatFixed(areaHa, 2)} ha`,
+    formatDepth: (depthMm) => `${formatFixed(depthMm, 1)} mm`,
+    formatMoney: (minorUnits) => formatMinorUnits(minorUnits, 'currency'),
+    formatMoneyNumber: (minorUnits) => formatMinorUnits(minorUnits, 'decimal'),
+    formatMoneyRate: (minorUnits) => formatMinorUnits(minorUnits, 'currency', exponent + RATE_EXTRA_DECIMALS),
+  };
+}
