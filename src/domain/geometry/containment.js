@@ -1,0 +1,16 @@
+import { orient2d } from 'robust-predicates';
+import { unwrapLongitude } from './ring';
+
+/** Tests by ray casting. The result is unspecified for a vertex on an edge of `ring`. */
+export function isInsideRing(vertex, ring) {
+  const getX = ({ lng }) => unwrapLongitude(lng, ring[0].lng);
+  const crossedEdges = ring.filter((start, index) => {
+    const end = ring[(index + 1) % ring.length];
+    if (start.lat > vertex.lat === end.lat > vertex.lat) {
+      return false;
+    }
+    const side = orient2d(getX(start), start.lat, getX(end), end.lat, getX(vertex), vertex.lat);
+    return end.lat > start.lat ? side < 0 : side > 0;
+  });
+  return crossedEdges.length % 2 === 1;
+}
