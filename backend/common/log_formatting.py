@@ -1,0 +1,17 @@
+import logging
+import traceback
+from typing import Any
+
+
+class RedactingFormatter(logging.Formatter):
+    """Logs an exception's stack and type without its message, which can quote farm data."""
+
+    def formatException(self, exc_info: Any) -> str:  # noqa: N802
+        exception_type, exception, stack = exc_info
+        if exception is None:
+            return ""
+        summary = f"{exception_type.__module__}.{exception_type.__qualname__}"
+        if exception.__cause__:
+            summary += f", caused by {type(exception.__cause__).__qualname__}"
+        frames = "".join(traceback.format_tb(stack))
+        return f"Traceback (most recent call last):\n{frames}{summary}"
