@@ -1,0 +1,6 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+export const sqlite = {
+  openDatabase: (fileName) => openDatabaseAsync(fileName),
+  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+};

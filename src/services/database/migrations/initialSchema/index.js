@@ -1,0 +1,9 @@
+import { LOCAL_VALUE_TABLES } from './localValueTables';
+import { RECORD_TABLES } from './recordTables';
+import { SYNC_TABLES } from './syncTables';
+
+export const INITIAL_SCHEMA = `
+  ${RECORD_TABLES}
+  ${SYNC_TABLES}
+  ${LOCAL_VALUE_TABLES}
+`;

@@ -1,0 +1,4 @@
+export const LOCAL_VALUE_TABLES = `
+  CREATE TABLE draft (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+  CREATE TABLE preference (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+`;
