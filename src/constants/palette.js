@@ -26,5 +26,15 @@ export const PALETTE = {
 
   zoneFill: 'rgba(76, 175, 80, 0.25)',
   runningZoneFill: 'rgba(30, 136, 229, 0.55)',
+  zoneOutline: '#FFFFFF',
+  dimmedZoneFill: 'rgba(76, 175, 80, 0.12)',
+  dimmedZoneOutline: 'rgba(255, 255, 255, 0.7)',
   editedBoundary: '#FFD600',
+  editedFill: 'rgba(255, 214, 0, 0.22)',
+  invalidBoundary: '#FF3D33',
+  invalidFill: 'rgba(255, 61, 51, 0.25)',
+  snappedVertex: '#18FFFF',
+  mapBackground: '#8A8D91',
+  mapLabel: 'rgba(26, 26, 46, 0.9)',
+  dimmedMapLabel: 'rgba(26, 26, 46, 0.6)',
 };

@@ -1,0 +1,94 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { MAX_ZOOM, MIN_ZOOM } from '../../domain/mapProjection';
+import { convertRegionToCamera, fromLatLng, toNativeCamera } from './conversions';
+import { LabelOverlay, LineOverlay, PolygonOverlay } from './overlays';
+
+const ANIMATION_DURATION_MS = 400;
+
+export function GoogleMap({
+  ref,
+  frame,
+  initialCamera,
+  polygons,
+  lines,
+  labels,
+  isUserLocationVisible,
+  onLoad,
+  onCameraMove,
+  onCameraIdle,
+  onPress,
+}) {
+  const [nativeInitialCamera] = useState(() => toNativeCamera(initialCamera));
+  const nativeMap = useRef(null);
+  const isReady = useRef(false);
+  const pendingCamera = useRef(null);
+  const touchPoint = useRef(null);
+
+  // Android drops camera commands that arrive before onMapReady.
+  function moveCamera(camera) {
+    if (isReady.current) {
+      nativeMap.current.animateCamera(toNativeCamera(camera), { duration: ANIMATION_DURATION_MS });
+    } else {
+      pendingCamera.current = camera;
+    }
+  }
+
+  function handleMapReady() {
+    isReady.current = true;
+    if (pendingCamera.current) {
+      moveCamera(pendingCamera.current);
+      pendingCamera.current = null;
+    }
+  }
+
+  function recordTouch({ nativeEvent }) {
+    touchPoint.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+  }
+
+  // On Android a marker always consumes a tap, and reports its own coordinate instead of the tapped one.
+  async function handleMarkerPress({ nativeEvent }) {
+    const point = touchPoint.current;
+    onPress(fromLatLng(point ? await nativeMap.current.coordinateForPoint(point) : nativeEvent.coordinate));
+  }
+
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  return (
+    <NativeMapView
+      ref={nativeMap}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType="satellite"
+      initialCamera={nativeInitialCamera}
+      mapPadding={frame.padding}
+      paddingAdjustmentBehavior="never"
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsMyLocationButton={false}
+      showsUserLocation={isUserLocationVisible}
+      onMapReady={handleMapReady}
+      onMapLoaded={() => onLoad()}
+      onRegionChange={(region) => onCameraMove(convertRegionToCamera(region, frame))}
+      onRegionChangeComplete={(region) => onCameraIdle(convertRegionToCamera(region, frame))}
+      onTouchStart={recordTouch}
+      onPress={({ nativeEvent }) => onPress(fromLatLng(nativeEvent.coordinate))}
+      onMarkerPress={handleMarkerPress}
+    >
+      {polygons.map((polygon) => (
+        <PolygonOverlay key={polygon.id} polygon={polygon} />
+      ))}
+      {lines.map((line) => (
+        <LineOverlay key={line.id} line={line} />
+      ))}
+      {labels.map((label) => (
+        <LabelOverlay key={label.id} label={label} />
+      ))}
+    </NativeMapView>
+  );
+}
