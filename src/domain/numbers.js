@@ -32,6 +32,18 @@ export function parseDecimal(text, decimalSeparator) {
   return Number.isFinite(value) ? value : null;
 }
 
+/**
+ * Reads a numeric field for a validator: `null` when it is blank, NaN when it is not a number, and otherwise
+ * `convertValue(number)`.
+ */
+export function parseNumberField(text, decimalSeparator, convertValue = (value) => value) {
+  if (text.trim() === '') {
+    return null;
+  }
+  const value = parseDecimal(text, decimalSeparator);
+  return value === null ? NaN : convertValue(value);
+}
+
 /** Returns text for a numeric field, which parseDecimal reads back as exactly `value`. `null` gives an empty string. */
 export function formatDecimalInput(value, decimalSeparator) {
   return value === null ? '' : Big(value).toFixed().replace('.', decimalSeparator);
