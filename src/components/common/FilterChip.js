@@ -12,8 +12,14 @@ function getChipLabel({ title, allLabel, options, values }) {
 }
 
 /** A multi-select filter. An empty `values` means every option. */
-export function FilterChip({ title, allLabel, options, values, onChange }) {
+export function FilterChip({ title, allLabel, options, values, onChange, onOpen }) {
   const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet() {
+    setIsOpen(true);
+    onOpen?.();
+  }
+
   return (
     <>
       <Chip
@@ -21,7 +27,7 @@ export function FilterChip({ title, allLabel, options, values, onChange }) {
         label={getChipLabel({ title, allLabel, options, values })}
         trailingIcon="chevron-down"
         isSelected={values.length > 0}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <ChecklistSheet
         isVisible={isOpen}

@@ -1,4 +1,4 @@
-import { getNameKey } from '../../domain/names';
+import { getNameKey, getSearchKey } from '../../domain/names';
 
 const REQUIRED = undefined;
 const COMMON_FIELDS = { id: REQUIRED, farmId: REQUIRED, createdBy: REQUIRED, updatedAt: REQUIRED, deleted: false };
@@ -8,6 +8,13 @@ const RENAMED_COLUMNS = { start: 'start_at', end: 'end_at' };
 
 const NAME_KEY_COLUMN = { name: 'name_key', getValue: (record) => getNameKey(record.name) };
 const CROP_KEY_COLUMN = { name: 'crop_key', getValue: (record) => getNameKey(record.crop ?? '') };
+const WORKER_KEY_COLUMN = { name: 'recorded_by_key', getValue: (record) => getNameKey(record.recordedBy ?? '') };
+// SQLite folds neither accents nor the case of letters outside ASCII, so the Log searches this column.
+const SEARCH_KEY_COLUMN = { name: 'search_key', getValue: (record) => getSearchKey(record.name) };
+const EVENT_SEARCH_KEY_COLUMN = {
+  name: 'search_key',
+  getValue: ({ crop, recordedBy, notes }) => [crop, recordedBy, notes].filter(Boolean).map(getSearchKey).join('\n'),
+};
 
 const convertToSnakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
@@ -48,7 +55,7 @@ export const TABLES = {
       notes: '',
       status: 'active',
     },
-    [NAME_KEY_COLUMN],
+    [NAME_KEY_COLUMN, SEARCH_KEY_COLUMN],
   ),
   pump: defineTable(
     'pump',
@@ -63,7 +70,7 @@ export const TABLES = {
       notes: '',
       status: 'active',
     },
-    [NAME_KEY_COLUMN],
+    [NAME_KEY_COLUMN, SEARCH_KEY_COLUMN],
   ),
   zonePump: defineTable('zone_pump', { ...COMMON_FIELDS, zoneId: REQUIRED, pumpId: REQUIRED }),
   activeRun: defineTable('active_run', {
@@ -99,7 +106,7 @@ export const TABLES = {
       recordedBy: null,
       photoId: null,
     },
-    [CROP_KEY_COLUMN],
+    [CROP_KEY_COLUMN, WORKER_KEY_COLUMN, EVENT_SEARCH_KEY_COLUMN],
   ),
 };
 

@@ -1,4 +1,6 @@
 import { LOCAL_VALUE_TABLES } from './localValueTables';
+import { LOG_INDEXES } from './logIndexes';
+import { PHOTO_TABLE } from './photoTable';
 import { RECORDING_INDEXES } from './recordingIndexes';
 import { RECORD_TABLES } from './recordTables';
 import { SYNC_TABLES } from './syncTables';
@@ -6,6 +8,8 @@ import { SYNC_TABLES } from './syncTables';
 export const INITIAL_SCHEMA = `
   ${RECORD_TABLES}
   ${RECORDING_INDEXES}
+  ${LOG_INDEXES}
   ${SYNC_TABLES}
+  ${PHOTO_TABLE}
   ${LOCAL_VALUE_TABLES}
 `;

@@ -1,0 +1,22 @@
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { getPhotoStatus, listPhotos } from '../../../services/database/photoRepository';
+
+// A trigger on the record queue also changes the photo table.
+const PHOTO_TABLES = ['photo', 'pendingChange'];
+
+export function usePhotoStatus(photoId) {
+  return useDatabaseQuery({
+    queryKey: ['photoStatus', photoId],
+    tables: PHOTO_TABLES,
+    queryFn: (database) => getPhotoStatus(database, photoId),
+  }).data;
+}
+
+export function usePendingPhotoCount() {
+  const { data: pendingPhotos = [] } = useDatabaseQuery({
+    queryKey: ['pendingPhotos'],
+    tables: PHOTO_TABLES,
+    queryFn: (database) => listPhotos(database, 'pending'),
+  });
+  return pendingPhotos.length;
+}
