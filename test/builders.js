@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { v5 as createUuidV5 } from 'uuid';
+import { getZonePumpId } from '../src/domain/zonePumpId';
 import { completeRecord } from '../src/services/database/tables';
 
 export const FARM_ID = '7b0c1f0e-5a52-4c0b-9d55-0f6f3a1c2e01';
@@ -40,7 +40,7 @@ export function buildPump(overrides) {
 }
 
 export function buildZonePump({ zoneId = randomUUID(), pumpId = randomUUID(), ...overrides } = {}) {
-  return buildRecord('zonePump', { id: createUuidV5(pumpId, zoneId), zoneId, pumpId }, overrides);
+  return buildRecord('zonePump', { id: getZonePumpId({ zoneId, pumpId }), zoneId, pumpId }, overrides);
 }
 
 export function buildActiveRun(overrides) {

@@ -6,8 +6,21 @@ export function createQueryClient() {
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
 }
 
+export const getSyncEngineQueryKey = (account) => ['syncEngine', account?.farmId];
+
+/** Keeps the query cache current with the account's database and sync engine. Returns a function that disconnects it. */
+export function connectQueryClient(queryClient, account) {
+  const publishEngineState = (state) => queryClient.setQueryData(getSyncEngineQueryKey(account), state);
+  publishEngineState(account.syncEngine.getState());
+  const unsubscribeFunctions = [
+    account.syncEngine.subscribe(publishEngineState),
+    account.database.subscribe((changedTables) => refreshTableQueries(queryClient, changedTables)),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
 /** Refetches the queries whose `meta.tables` include one of `changedTables`. */
-export async function refreshTableQueries(queryClient, changedTables) {
+async function refreshTableQueries(queryClient, changedTables) {
   const predicate = (query) => changedTables.some((table) => query.meta?.tables?.includes(table));
   // An unobserved result is removed, so that a form never opens with outdated values.
   queryClient.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 });

@@ -1,5 +1,13 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { sessionEnded, sessionSlice } from '../features/auth/slice/sessionSlice';
+
+const slicesReducer = combineSlices(sessionSlice);
+
+// Every slice is reset at sign-out, so that nothing carries over to the next account.
+function rootReducer(state, action) {
+  return slicesReducer(sessionEnded.match(action) ? undefined : state, action);
+}
 
 export function createStore() {
-  return configureStore({ reducer: combineSlices() });
+  return configureStore({ reducer: rootReducer });
 }

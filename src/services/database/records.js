@@ -1,6 +1,6 @@
-import { enqueueChanges } from './pendingChangeRepository';
+import { enqueueChanges, findQueuedIds } from './pendingChangeRepository';
 import { parseRow, writeRows } from './rows';
-import { getServerRecord } from './serverRecordRepository';
+import { getServerRecord, saveServerRecords } from './serverRecordRepository';
 import { completeRecord, TABLES } from './tables';
 
 export { parseRow };
@@ -29,7 +29,7 @@ export async function saveRecord(transaction, table, record, { keepUpdatedAt = f
   const { farmId, userId, randomUUID, getNowMs } = transaction.context;
   const id = table === 'farm' ? farmId : (record.id ?? randomUUID());
   const storedRecord = await getRecord(transaction, table, id);
-  const serverRecord = storedRecord && (await getServerRecord(transaction, table, id));
+  const serverRecord = storedRecord && (await holdServerVersion(transaction, table, storedRecord));
   const updatedAt = keepUpdatedAt ? record.updatedAt : getNextUpdatedAt(getNowMs(), [storedRecord, serverRecord]);
   const stampedFields = {
     id,
@@ -53,6 +53,17 @@ export async function deleteRecord(transaction, table, id) {
   if (record && !record.deleted) {
     await saveRecord(transaction, table, { ...record, deleted: true });
   }
+}
+
+// A row without a queued change is the server's version. It is copied before the first edit, so that Discard can
+// restore it.
+async function holdServerVersion(transaction, table, storedRecord) {
+  const queuedIds = await findQueuedIds(transaction, table, [storedRecord.id]);
+  if (queuedIds.size > 0) {
+    return getServerRecord(transaction, table, storedRecord.id);
+  }
+  await saveServerRecords(transaction, table, [storedRecord]);
+  return storedRecord;
 }
 
 // A change must win over every version that this device has received, even one stamped by a clock that runs ahead.

@@ -40,3 +40,9 @@ export async function writeRows(transaction, table, records) {
     transaction.markChanged(table);
   }
 }
+
+/** Removes a row that the server never accepted. Any other row is soft-deleted by `deleteRecord`. */
+export async function removeRow(transaction, table, id) {
+  await transaction.run(`DELETE FROM ${TABLES[table].sqlName} WHERE id = ?`, [id]);
+  transaction.markChanged(table);
+}

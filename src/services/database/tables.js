@@ -41,7 +41,7 @@ export const TABLES = {
     createdAt: REQUIRED,
     updatedAt: REQUIRED,
   }),
-  waterSource: defineTable('water_source', { ...COMMON_FIELDS, name: REQUIRED, licenseNumber: '', allocations: [] }),
+  waterSource: defineTable('water_source', { ...COMMON_FIELDS, name: REQUIRED, licenseNumber: null, allocations: [] }),
   zone: defineTable(
     'zone',
     {

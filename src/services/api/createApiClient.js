@@ -1,0 +1,37 @@
+import createClient from 'openapi-fetch';
+import { ApiError, NetworkError } from './errors';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+export function createApiClient({ apiUrl, fetch }) {
+  /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
+  const client = createClient({ baseUrl: apiUrl, fetch });
+
+  async function sendWithTimeout(method, path, { timeoutMs = DEFAULT_TIMEOUT_MS, ...options }) {
+    const controller = new AbortController();
+    const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await client.request(method, path, { ...options, signal: controller.signal });
+    } catch (error) {
+      throw new NetworkError(error);
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  /**
+   * Resolves to the response body, or throws an ApiError or a NetworkError.
+   *
+   * @param {keyof import('./schema').paths} path
+   * @param options The options of openapi-fetch (`body`, `params`, `parseAs` and others), and `timeoutMs`.
+   */
+  async function sendRequest(method, path, options = {}) {
+    const { data, error, response } = await sendWithTimeout(method, path, options);
+    if (!response.ok) {
+      throw new ApiError(response.status, error?.errors);
+    }
+    return data;
+  }
+
+  return { sendRequest };
+}
