@@ -1,4 +1,5 @@
 import { Geodesic } from 'geographiclib-geodesic';
+import { roundTo } from '../numbers';
 
 export const SQUARE_METERS_PER_HECTARE = 10_000;
 
@@ -18,7 +19,7 @@ export function calculateAreaM2(boundary, holes = []) {
 
 /** Returns the area as a zone stores it: in hectares, rounded to 2 decimals. */
 export function calculateAreaHa(boundary, holes = []) {
-  return Math.round((calculateAreaM2(boundary, holes) * 100) / SQUARE_METERS_PER_HECTARE) / 100;
+  return roundTo(calculateAreaM2(boundary, holes) / SQUARE_METERS_PER_HECTARE, 2);
 }
 
 export function calculatePerimeterM(ring) {

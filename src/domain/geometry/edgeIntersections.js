@@ -4,7 +4,8 @@ import { unwrapLongitude } from './ring';
 // Edges are straight in longitude (x) and latitude (y), and orientation tests are exact. The server tests the same way.
 // This runs on every drag step in an interpreter, hence the indexed loops and flat objects.
 
-function buildEdges(ring, ringIndex, referenceLng) {
+/** Returns the edges of nonzero length. Each has the `index` of its first vertex and the caller's `groupIndex`. */
+export function buildEdges(ring, groupIndex, referenceLng) {
   const edges = [];
   for (let index = 0; index < ring.length; index += 1) {
     const start = ring[index];
@@ -18,7 +19,7 @@ function buildEdges(ring, ringIndex, referenceLng) {
       const maxX = x1 < x2 ? x2 : x1;
       const minY = y1 < y2 ? y1 : y2;
       const maxY = y1 < y2 ? y2 : y1;
-      edges.push({ minX, maxX, minY, maxY, edgeCount: 1, x1, y1, x2, y2, ringIndex, index, nextEdge: null });
+      edges.push({ minX, maxX, minY, maxY, edgeCount: 1, x1, y1, x2, y2, groupIndex, index, nextEdge: null });
     }
   }
   for (let index = 0; index < edges.length; index += 1) {
@@ -93,15 +94,19 @@ function collectPairsWithin(node, pairs) {
 }
 
 /**
- * Returns each pair of edges in `rings` that cross, touch or overlap, apart from the vertex that joins adjacent edges.
- * An edge has the `ringIndex` of its ring and the `index` of its first vertex; a pair is in that order.
+ * Returns each pair of `edges` that cross, touch or overlap, apart from the vertex that joins adjacent edges.
+ * The two edges of a pair are in the order of `edges`.
  */
-export function findEdgeIntersections(rings) {
-  const referenceLng = rings[0][0].lng;
-  const edges = [].concat(...rings.map((ring, ringIndex) => buildEdges(ring, ringIndex, referenceLng)));
+export function findIntersectingPairs(edges) {
   const pairs = [];
   if (edges.length > 0) {
     collectPairsWithin(buildBoxTree(edges, 0, edges.length), pairs);
   }
   return pairs;
+}
+
+/** Returns the intersecting pairs among the edges of `rings`. An edge's `groupIndex` is the index of its ring. */
+export function findRingIntersections(rings) {
+  const edgesByRing = rings.map((ring, ringIndex) => buildEdges(ring, ringIndex, rings[0][0].lng));
+  return findIntersectingPairs(edgesByRing.flat());
 }

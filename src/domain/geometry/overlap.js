@@ -1,25 +1,14 @@
-import polygonClipping from 'polygon-clipping';
 import { MIN_VERTEX_COUNT } from '../limits';
+import { roundTo } from '../numbers';
 import { areBoundsOverlapping, getBounds } from './bounds';
-import { calculatePlanarArea, createLocalPlane } from './localPlane';
+import { estimateAreaM2 } from './localPlane';
+import { calculateSharedFraction } from './sharedFraction';
 
 const MAX_SHARED_FRACTION = 0.01;
 
-/** Projects `shapes` to whole millimeters, which keeps polygon-clipping stable where neighbors share an edge. */
-function projectShapes(shapes) {
-  const { projectShape } = createLocalPlane(shapes[0].boundary[0]);
-  const roundPoint = ([x, y]) => [Math.round(x * 1000), Math.round(y * 1000)];
-  return shapes.map((shape) => projectShape(shape).map((ring) => ring.map(roundPoint)));
-}
-
-function sumAreas(polygons) {
-  return polygons.reduce((area, polygon) => area + calculatePlanarArea(polygon), 0);
-}
-
-function areShapesOverlapping(firstShape, secondShape) {
-  const [first, second] = projectShapes([firstShape, secondShape]);
-  const smallerArea = Math.min(calculatePlanarArea(first), calculatePlanarArea(second));
-  return sumAreas(polygonClipping.intersection(first, second)) > MAX_SHARED_FRACTION * smallerArea;
+function areShapesOverlapping(first, second) {
+  const [smaller, larger] = estimateAreaM2(first) < estimateAreaM2(second) ? [first, second] : [second, first];
+  return calculateSharedFraction(smaller, [larger]) > MAX_SHARED_FRACTION;
 }
 
 /** Pairs each zone with the zones before it whose bounds overlap its own. */
@@ -51,11 +40,9 @@ export function hasOverlappingZones(zones) {
 /** Returns the sum of the zones' stored `areaHa` with shared land counted once, rounded to 2 decimals. */
 export function calculateUnionAreaHa(zones) {
   const largestFirst = [...zones].sort((first, second) => second.areaHa - first.areaHa);
-  let unionAreaHa = 0;
-  for (const { zone, neighbors } of findEarlierNeighbors(largestFirst)) {
-    const [polygon, ...neighborPolygons] = projectShapes([zone, ...neighbors]);
-    const unsharedArea = sumAreas(polygonClipping.difference(polygon, ...neighborPolygons));
-    unionAreaHa += (zone.areaHa * unsharedArea) / calculatePlanarArea(polygon);
-  }
-  return Math.round(unionAreaHa * 100) / 100;
+  const unionAreaHa = findEarlierNeighbors(largestFirst).reduce(
+    (sum, { zone, neighbors }) => sum + zone.areaHa * (1 - calculateSharedFraction(zone, neighbors)),
+    0,
+  );
+  return roundTo(unionAreaHa, 2);
 }

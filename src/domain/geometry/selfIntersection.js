@@ -1,5 +1,5 @@
 import { MIN_VERTEX_COUNT } from '../limits';
-import { findEdgeIntersections } from './edgeIntersections';
+import { findRingIntersections } from './edgeIntersections';
 
 /**
  * Returns the ascending indexes of the edges that cross, touch or double back on another.
@@ -9,7 +9,7 @@ export function findCrossingEdges(ring) {
   if (ring.length < MIN_VERTEX_COUNT) {
     return [];
   }
-  const indexes = findEdgeIntersections([ring]).flatMap(([first, second]) => [first.index, second.index]);
+  const indexes = findRingIntersections([ring]).flatMap(([first, second]) => [first.index, second.index]);
   return [...new Set(indexes)].sort((first, second) => first - second);
 }
 

@@ -1,7 +1,7 @@
 import { calculateAreaM2, SQUARE_METERS_PER_HECTARE } from '../geometry/area';
 import { isInsideRing } from '../geometry/containment';
-import { findEdgeIntersections } from '../geometry/edgeIntersections';
-import { calculatePlanarArea, createLocalPlane } from '../geometry/localPlane';
+import { findRingIntersections } from '../geometry/edgeIntersections';
+import { estimateAreaM2 } from '../geometry/localPlane';
 import { isValidVertex, removeDuplicateVertices } from '../geometry/ring';
 import { hasSelfIntersection } from '../geometry/selfIntersection';
 import { MAX_HOLE_COUNT, MAX_HOLE_VERTEX_COUNT, MAX_VERTEX_COUNT, MIN_AREA_HA, MIN_VERTEX_COUNT } from '../limits';
@@ -50,8 +50,8 @@ function validateHoleRings(holes) {
 
 // Of two rings whose edges do not meet, any one vertex shows whether the first lies inside the second.
 function validateHolePositions(boundary, holes) {
-  const ringIndexPairs = findEdgeIntersections([boundary, ...holes]).map((edges) =>
-    edges.map((edge) => edge.ringIndex),
+  const ringIndexPairs = findRingIntersections([boundary, ...holes]).map((edges) =>
+    edges.map((edge) => edge.groupIndex),
   );
   const isOutsideBoundary = (hole, holeIndex) =>
     ringIndexPairs.some(([first, second]) => first === 0 && second === holeIndex + 1) ||
@@ -75,8 +75,7 @@ function validateHoles(boundary, holes) {
 
 // The geodesic area costs more than all other rules together, so it is calculated only near the limit.
 function isAreaTooSmall(boundary, holes) {
-  const approximateAreaM2 = calculatePlanarArea(createLocalPlane(boundary[0]).projectShape({ boundary, holes }));
-  return approximateAreaM2 < 2 * MIN_AREA_M2 && calculateAreaM2(boundary, holes) <= MIN_AREA_M2;
+  return estimateAreaM2({ boundary, holes }) < 2 * MIN_AREA_M2 && calculateAreaM2(boundary, holes) <= MIN_AREA_M2;
 }
 
 /**
