@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;

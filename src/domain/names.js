@@ -22,9 +22,9 @@ export function sortByName(records) {
 }
 
 /** Returns `name`, or `name` with the first suffix " (n)" whose key is not in the set `takenKeys`, truncated to fit. */
-export function findFreeName(name, takenKeys) {
+export function findFreeName(name, takenKeys, firstNumber = 1) {
   const characters = [...normalizeName(name)];
-  for (let number = 1; ; number += 1) {
+  for (let number = firstNumber; ; number += 1) {
     const suffix = number === 1 ? '' : ` (${number})`;
     const prefix = characters.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
     const candidate = prefix.trimEnd() + suffix;
