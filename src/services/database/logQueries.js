@@ -1,4 +1,4 @@
-import { getNameKey, getSearchKey } from '../../domain/names';
+import { buildWhereClause } from './eventConditions';
 import { parseRow } from './records';
 
 export const PAGE_SIZE = 30;
@@ -10,34 +10,8 @@ const SELECT_EVENTS = `
   LEFT JOIN zone ON zone.id = event.zone_id
   LEFT JOIN pump ON pump.id = event.pump_id`;
 
-const SEARCH_CONDITION = `(
-  instr(event.search_key, ?)
-  OR event.zone_id IN (SELECT id FROM zone WHERE instr(search_key, ?))
-  OR event.pump_id IN (SELECT id FROM pump WHERE instr(search_key, ?)))`;
-
 function parseEventRow(row) {
   return { ...parseRow('irrigationEvent', row), zoneName: row.zone_name, areaHa: row.area_ha, pumpName: row.pump_name };
-}
-
-function buildListCondition(column, values = []) {
-  return values.length > 0 && { sql: `${column} IN (${values.map(() => '?').join(', ')})`, params: values };
-}
-
-function buildWhereClause({ isDeleted, zoneIds, pumpIds, cropKeys, recordedBy, start, end, search = '' }, lastEvent) {
-  const searchKey = getSearchKey(search);
-  const conditions = [
-    // A literal, because SQLite matches a partial index before it binds parameters.
-    { sql: isDeleted ? 'event.deleted = 1' : 'event.deleted = 0', params: [] },
-    buildListCondition('event.zone_id', zoneIds),
-    buildListCondition('event.pump_id', pumpIds),
-    buildListCondition('event.crop_key', cropKeys),
-    buildListCondition('event.recorded_by_key', recordedBy?.map(getNameKey)),
-    start && { sql: 'event.start_at >= ?', params: [start] },
-    end && { sql: 'event.start_at < ?', params: [end] },
-    searchKey && { sql: SEARCH_CONDITION, params: [searchKey, searchKey, searchKey] },
-    lastEvent && { sql: '(event.start_at, event.id) < (?, ?)', params: [lastEvent.start, lastEvent.id] },
-  ].filter(Boolean);
-  return { sql: conditions.map(({ sql }) => sql).join(' AND '), params: conditions.flatMap(({ params }) => params) };
 }
 
 /**

@@ -1,0 +1,29 @@
+import Big from 'big.js';
+import Papa from 'papaparse';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+
+// A spreadsheet evaluates a cell that starts with one of these characters. A negative number is exempt.
+const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r\n]/;
+
+/** Returns a cell that is written with exactly `decimals` places, rounded half up. `null` stays an empty cell. */
+export function createFixedCell(value, decimals) {
+  return value === null ? null : { digits: Big(value).round(decimals, Big.roundHalfUp).toFixed(decimals) };
+}
+
+function formatCell(cell, decimalMark) {
+  if (cell === null || typeof cell === 'string') {
+    return cell;
+  }
+  return (cell.digits ?? String(cell)).replace('.', decimalMark);
+}
+
+/**
+ * Returns `rows` as the CSV that a spreadsheet expects in a locale with `decimalSeparator`. A cell is text, a number,
+ * the result of createFixedCell, or `null`.
+ */
+export function serializeCsv(rows, decimalSeparator) {
+  const [decimalMark, delimiter] = decimalSeparator === ',' ? [',', ';'] : ['.', ','];
+  const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalMark)));
+  return BYTE_ORDER_MARK + Papa.unparse(textRows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+}
