@@ -25,17 +25,17 @@ Ring = list[Vertex]
 def validate_shape(*, boundary: Ring, holes: list[Ring]) -> None:
     reference_lng = boundary[0]["lng"]
     outline = _build_simple_polygon(boundary, reference_lng=reference_lng, field="boundary")
-    if _overestimate_area_ha(outline) <= MIN_AREA_HA:
-        raise _build_error("boundary", "too_small", f"The area must exceed {MIN_AREA_HA} ha.")
-
     hole_polygons = [
         _build_simple_polygon(hole, reference_lng=reference_lng, field="holes") for hole in holes
     ]
-    if not all(outline.covers(hole) for hole in hole_polygons):
-        raise _build_error("holes", "hole_outside", "Each hole must lie inside the boundary.")
-    for first, second in combinations(hole_polygons, 2):
-        if first.intersects(second) and not first.touches(second):
-            raise _build_error("holes", "holes_overlap", "Holes must not overlap.")
+    if not all(outline.contains_properly(hole) for hole in hole_polygons):
+        raise _build_error("holes", "hole_outside", "A hole must not touch or leave the boundary.")
+    if any(first.intersects(second) for first, second in combinations(hole_polygons, 2)):
+        raise _build_error("holes", "holes_overlap", "Holes must not touch or overlap.")
+
+    shape = Polygon(outline.exterior, [hole.exterior for hole in hole_polygons])
+    if _overestimate_area_ha(shape) <= MIN_AREA_HA:
+        raise _build_error("boundary", "too_small", f"The area must exceed {MIN_AREA_HA} ha.")
 
 
 def _build_simple_polygon(ring: Ring, *, reference_lng: float, field: str) -> Polygon:

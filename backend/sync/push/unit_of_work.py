@@ -69,7 +69,7 @@ def _upsert_rows(table: Table, rows: Iterable[Row]) -> None:
     # With the farm in the conflict target, an id that another account has just taken violates
     # the primary key. With `id` alone, it would overwrite that account's row.
     key_columns = {table.farm_id_column, "id"}
-    value_columns = {*table.columns_by_key.values(), "server_updated_at"} - key_columns
+    value_columns = {field.attname for field in table.model._meta.fields} - key_columns
     table.model._default_manager.bulk_create(
         # A fixed order keeps two such inserts from deadlocking.
         sorted(rows, key=lambda row: row.id),
