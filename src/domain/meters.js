@@ -2,10 +2,18 @@ import Big from 'big.js';
 import { calculatePumpedVolumeM3, VOLUME_DECIMALS } from './eventTotals';
 import { roundTo } from './numbers';
 
-/** Cubic meters per count of a meter that reads in L, m³, m³ × 10, m³ × 100 or ML. */
-export const METER_FACTORS_M3 = [0.001, 1, 10, 100, 1000];
+/** The unit on a meter's dial, by the cubic meters in one count. */
+export const METER_UNITS_BY_FACTOR = new Map([
+  [0.001, 'L'],
+  [1, 'm³'],
+  [10, '×10 m³'],
+  [100, '×100 m³'],
+  [1000, 'ML'],
+]);
 
-export const MAX_PLAUSIBLE_VOLUME_RATIO = 10;
+export const METER_FACTORS_M3 = [...METER_UNITS_BY_FACTOR.keys()];
+
+const MAX_PLAUSIBLE_VOLUME_RATIO = 10;
 
 /** Returns the count at which a dial that shows `reading` returns to zero: 100,000 for 99,900. */
 export function getRolloverReading(reading) {

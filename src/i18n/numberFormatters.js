@@ -1,3 +1,5 @@
+import { convertFlowFromM3h, FLOW_UNIT_SYMBOLS } from '../domain/flowUnits';
+import { METER_UNITS_BY_FACTOR } from '../domain/meters';
 import { getCurrencyExponent, toMajorUnits } from '../domain/money';
 
 const MISSING_VALUE = '–';
@@ -38,6 +40,9 @@ export function createNumberFormatters({ locale, currency }) {
     formatVolume: (volumeM3) => `${formatVolumeNumber(volumeM3)} m³`,
     formatArea: (areaHa) => `${formatFixed(areaHa, 2)} ha`,
     formatDepth: (depthMm) => `${formatFixed(depthMm, 1)} mm`,
+    formatFlowRate: ({ flowRateM3h, flowUnit }) =>
+      `${formatNumber(convertFlowFromM3h(flowRateM3h, flowUnit), 3)} ${FLOW_UNIT_SYMBOLS[flowUnit]}`,
+    formatMeterUnit: (factorM3) => METER_UNITS_BY_FACTOR.get(factorM3) ?? `×${formatNumber(factorM3, 6)} m³`,
     formatMoney: (minorUnits) => formatMinorUnits(minorUnits, 'currency'),
     formatMoneyNumber: (minorUnits) => formatMinorUnits(minorUnits, 'decimal'),
     formatMoneyRate: (minorUnits) => formatMinorUnits(minorUnits, 'currency', exponent + RATE_EXTRA_DECIMALS),
