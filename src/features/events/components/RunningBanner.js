@@ -11,14 +11,14 @@ import { calculateDurationH } from '../../../domain/duration';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
-import { useCancelRun } from '../hooks/useCancelRun';
+import { useRunActions } from '../hooks/useRunActions';
 
 export function RunningBanner({ run }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { formatDayAndTime, formatDuration } = useFormatters();
   const { chooseOption } = useDialog();
-  const cancelRun = useCancelRun();
+  const { cancelRun } = useRunActions();
   const now = useNow();
 
   const title = t('run.title', { zoneName: run.zoneName });
@@ -41,7 +41,7 @@ export function RunningBanner({ run }) {
     if (choice === 'stop') {
       openEventEditor();
     } else if (choice === 'cancel') {
-      await cancelRun(run.id);
+      await cancelRun(run);
     }
   }
 

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { ZoneThumbnail } from '../../../components/map/ZoneThumbnail';
+import { SIZE, SPACE } from '../../../constants/metrics';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+export function ZoneSummary({ zone }) {
+  const { formatArea } = useFormatters();
+  return (
+    <View style={styles.row}>
+      <ZoneThumbnail zone={zone} size={SIZE.touchTarget} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{zone.name}</AppText>
+        <AppText variant="detail" color="textMuted" numberOfLines={1}>
+          {[formatArea(zone.areaHa), zone.crop].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useAdapters } from '../../../hooks/useAdapters';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useFarm } from '../../../hooks/useFarm';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useNow } from '../../../hooks/useNow';
+import { getRecordingTarget, listSelectablePumps } from '../../../services/database/recordingQueries';
+
+/**
+ * Loads what the event and run forms need besides their values. `context` is `null` while `queries` load, and when
+ * `isTargetMissing` because the zone, event or run has been deleted.
+ */
+export function useRecordingContext({ zoneId, eventId, runId, isRepeat = false }) {
+  const { randomUUID } = useAdapters();
+  const { decimalSeparator } = useFormatters();
+  const farm = useFarm();
+  const now = useNow();
+  const [newId] = useState(() => randomUUID());
+
+  // Read once for each opening of the screen, so that a pull cannot replace the record under the user's edits.
+  const targetQuery = useDatabaseQuery({
+    queryKey: ['recordingTarget', newId],
+    tables: [],
+    queryFn: (database) => getRecordingTarget(database, { zoneId, eventId, runId }),
+    gcTime: 0,
+  });
+  const target = targetQuery.data;
+  const storedRecord = target?.event ?? target?.run;
+
+  const pumpsQuery = useDatabaseQuery({
+    queryKey: ['selectablePumps', newId],
+    tables: ['pump', 'zonePump', 'irrigationEvent'],
+    queryFn: (database) =>
+      listSelectablePumps(database, { zoneId: target.zone.id, storedPumpId: storedRecord?.pumpId }),
+    enabled: Boolean(target),
+    gcTime: 0,
+  });
+  const pumps = pumpsQuery.data;
+
+  return {
+    context: pumps ? { ...target, id: storedRecord?.id ?? newId, pumps, farm, isRepeat, now, decimalSeparator } : null,
+    isTargetMissing: target === null,
+    queries: [targetQuery, pumpsQuery],
+  };
+}
