@@ -34,7 +34,7 @@ export function listAttributes(parcels) {
     }
   }
   return [...sampleValues]
-    .map(([attribute, sampleValue]) => ({ attribute, sampleValue }))
+    .map(([attribute, value]) => ({ attribute, sampleValue: formatLabel(value) }))
     .filter(({ sampleValue }) => sampleValue !== '');
 }
 

@@ -15,7 +15,7 @@ function isSameLand(first, second) {
 }
 
 /**
- * Adds to each parcel its position `number` in the file, its area, the details that its attributes hold, and
+ * Adds to each parcel an `id` that counts from 1, its area, the details that its attributes hold, and
  * `existingZoneName`: the name of a zone of the same status on the same land, or null.
  */
 export function buildCandidates(parcels, zones, { onProgress } = {}) {
@@ -31,7 +31,7 @@ export function buildCandidates(parcels, zones, { onProgress } = {}) {
     return {
       ...parcel,
       ...details,
-      number: parcelIndex + 1,
+      id: parcelIndex + 1,
       areaHa: calculateAreaHa(parcel.boundary, parcel.holes),
       existingZoneName: existingZone?.name ?? null,
     };
