@@ -9,7 +9,7 @@ const isAccepted = ({ result }) => result.status === 200;
 // A change that only lacks its parent stays pending.
 const isRejected = ({ result }) => result.status !== 200 && result.errors.some(({ code }) => code !== 'parent_missing');
 
-/** @param {import('../api/schema').components['schemas']['PushResult'][]} results */
+/** @param {import('../api/schema').components['schemas']['ChangeResult'][]} results */
 export async function applyPushResults(transaction, sentChanges, results) {
   const resultsByChangeId = new Map(results.map((result) => [result.changeId, result]));
   const changes = sentChanges.map((change) => ({ ...change, result: resultsByChangeId.get(change.changeId) }));

@@ -4,7 +4,7 @@ import { readPushBatch } from './readPushBatch';
 const MAX_BATCH_COUNT = 500;
 const PUSH_TIMEOUT_MS = 90_000;
 
-/** @returns {import('../api/schema').components['schemas']['Change']} */
+/** @returns {import('../api/schema').components['schemas']['ChangeRequest']} */
 function serializeChange({ changeId, table, record, changedBy }) {
   const op = record.deleted ? 'delete' : 'upsert';
   return { changeId, table, id: record.id, op, record, changedBy: changedBy ?? undefined };

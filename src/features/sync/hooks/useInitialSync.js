@@ -1,3 +1,4 @@
+import { useFarmQuery } from '../../../hooks/useFarm';
 import { useSession } from '../../auth/hooks/useSession';
 import { useLastSyncedAt } from './useLastSyncedAt';
 import { useSyncEngineState } from './useSyncEngineState';
@@ -7,9 +8,11 @@ export function useInitialSync() {
   const { isExpired } = useSession();
   const { data: lastSyncedAt, isPending } = useLastSyncedAt();
   const { isOnline, isSyncing, failureKind, pulledRowCount = 0, syncNow } = useSyncEngineState();
+  // The farm that the last page brought may still be loading, and must not be mistaken for a missing one.
+  const { data: farm, isFetching } = useFarmQuery();
 
   return {
-    isLoading: isPending,
+    isLoading: isPending || (Boolean(lastSyncedAt) && farm === null && isFetching),
     isComplete: Boolean(lastSyncedAt),
     pulledRowCount,
     hasFailed: !isSyncing && (isOnline === false || Boolean(failureKind) || isExpired),

@@ -1,0 +1,42 @@
+import { FUTURE_TOLERANCE_MS } from '../../../domain/limits';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { countQueuedRecords, listRejectedChanges } from '../../../services/database/pendingChangeRepository';
+import { listNotices } from '../../../services/database/syncNoticeRepository';
+import { useSession } from '../../auth/hooks/useSession';
+import { useLastSyncedAt } from './useLastSyncedAt';
+import { useSyncEngineState } from './useSyncEngineState';
+
+const EMPTY_QUEUE = { pendingCount: 0, rejectedChanges: [] };
+const NO_NOTICES = [];
+
+async function summarizeQueue(transaction) {
+  const rejectedChanges = await listRejectedChanges(transaction);
+  return { rejectedChanges, pendingCount: (await countQueuedRecords(transaction)) - rejectedChanges.length };
+}
+
+/** `pendingCount` counts the records that wait to be sent; rejected records are listed apart. */
+export function useSyncStatus() {
+  const { isExpired } = useSession();
+  const engineState = useSyncEngineState();
+  const { data: lastSyncedAt = null } = useLastSyncedAt();
+  const { data: queue = EMPTY_QUEUE, isPending } = useDatabaseQuery({
+    queryKey: ['queueSummary'],
+    tables: ['pendingChange'],
+    queryFn: (database) => database.runTransaction(summarizeQueue),
+  });
+  const { data: notices = NO_NOTICES } = useDatabaseQuery({
+    queryKey: ['syncNotices'],
+    tables: ['syncNotice'],
+    queryFn: async (database) => (await listNotices(database)).filter(({ kind }) => kind !== 'stopConflict'),
+  });
+
+  return {
+    ...engineState,
+    ...queue,
+    isLoading: isPending,
+    isExpired,
+    isClockWrong: Math.abs(engineState.clockOffsetMs) > FUTURE_TOLERANCE_MS,
+    lastSyncedAt,
+    notices,
+  };
+}
