@@ -7,7 +7,7 @@ import { clampZoom, fitCamera, MIN_ZOOM } from '../../domain/mapProjection';
 export const MIN_FIELD_ZOOM = 12;
 
 const FARM_ZOOM = 16;
-const MAX_FIT_ZOOM = 19;
+const MAX_FIT_ZOOM = 18;
 const FIT_ZOOM_MARGIN = 0.25;
 const WIDE_VIEW_LATITUDE = 5;
 const MINUTES_PER_DEGREE_OF_LONGITUDE = 4;
@@ -16,10 +16,10 @@ export function createCoordinateTarget({ lat, lng }, zoom = FARM_ZOOM) {
   return () => ({ center: { lat, lng }, zoom });
 }
 
-export function createShapesTarget(shapes) {
+export function createShapesTarget(shapes, zoomMargin = FIT_ZOOM_MARGIN) {
   return (frame) => {
     const { center, zoom } = fitCamera(getBounds(shapes.flatMap((shape) => shape.boundary)), frame);
-    return { center, zoom: clampZoom(Math.min(zoom - FIT_ZOOM_MARGIN, MAX_FIT_ZOOM)) };
+    return { center, zoom: clampZoom(Math.min(zoom - zoomMargin, MAX_FIT_ZOOM)) };
   };
 }
 
