@@ -1,7 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { sessionEnded, sessionSlice } from '../features/auth/slice/sessionSlice';
+import { boundaryEditorSlice } from '../features/zoneEditor/slice/boundaryEditorSlice';
 
-const slicesReducer = combineSlices(sessionSlice);
+const slicesReducer = combineSlices(sessionSlice, boundaryEditorSlice);
 
 // Every slice is reset at sign-out, so that nothing carries over to the next account.
 function rootReducer(state, action) {
