@@ -1,3 +1,5 @@
+import { groupEventsByDay } from '../../domain/eventDays';
+import { sortByName } from '../../domain/names';
 import { buildWhereClause } from './eventConditions';
 import { parseRow } from './records';
 
@@ -35,19 +37,41 @@ export async function getLogEvent(reader, eventId) {
   return row && parseEventRow(row);
 }
 
-/** Returns `{ eventCount, volumeM3 }` for the events that match `filters` and follow `lastEvent`. */
-export function sumEventsAfter(reader, filters, lastEvent) {
-  const where = buildWhereClause(filters, lastEvent);
-  return reader.getFirst(
-    `SELECT count(*) AS eventCount, total(event.volume_m3) AS volumeM3 FROM irrigation_event AS event WHERE ${where.sql}`,
-    where.params,
-  );
+/** Returns the page of listEventPage grouped by day. The last day's totals include its events on later pages. */
+export async function listDayPage(reader, { filters, timeZone, lastEvent }) {
+  const events = await listEventPage(reader, filters, lastEvent);
+  const days = groupEventsByDay(events, timeZone);
+  if (events.length === PAGE_SIZE) {
+    const lastDay = days.at(-1);
+    const where = buildWhereClause(filters, events.at(-1));
+    const remainder = await reader.getFirst(
+      `SELECT count(*) AS eventCount, total(event.volume_m3) AS volumeM3
+       FROM irrigation_event AS event WHERE event.start_at >= ? AND ${where.sql}`,
+      [lastDay.start, ...where.params],
+    );
+    lastDay.eventCount += remainder.eventCount;
+    lastDay.volumeM3 += remainder.volumeM3;
+  }
+  return days;
 }
 
-/** Returns `{ key, name }` for each worker who recorded an event. Spellings with one name key are one worker. */
-export function listWorkers(reader) {
-  return reader.getAll(
-    `SELECT recorded_by_key AS key, min(recorded_by) AS name FROM irrigation_event
-     WHERE deleted = 0 GROUP BY recorded_by_key`,
+/** Returns the choices of the Log's filters. Spellings with one name key are one worker; no name is the worker ''. */
+export async function listFilterChoices(reader) {
+  const zones = await reader.getAll('SELECT id, name, status FROM zone WHERE deleted = 0');
+  const pumps = await reader.getAll('SELECT id, name, status FROM pump WHERE deleted = 0');
+  const workers = await reader.getAll(
+    "SELECT coalesce(min(recorded_by), '') AS name FROM irrigation_event WHERE deleted = 0 GROUP BY recorded_by_key",
   );
+  return { zones: sortByName(zones), pumps: sortByName(pumps), workers: sortByName(workers) };
+}
+
+/** Returns the names of the zones, pumps and water sources with `ids`, deleted ones included, as an object by id. */
+export async function getNamesById(reader, ids) {
+  const rows = await reader.getAll(
+    `SELECT id, name FROM (
+       SELECT id, name FROM zone UNION ALL SELECT id, name FROM pump UNION ALL SELECT id, name FROM water_source
+     ) WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return Object.fromEntries(rows.map(({ id, name }) => [id, name]));
 }

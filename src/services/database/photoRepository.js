@@ -2,8 +2,7 @@
 // 'uploaded' or 'rejected'. The trigger in migrations/initialSchema/photoTable.js sets 'pending'.
 
 export async function addPickedPhoto(transaction, photoId) {
-  const pickedAt = new Date(transaction.context.getNowMs()).toISOString();
-  await transaction.run("INSERT INTO photo (id, status, picked_at) VALUES (?, 'picked', ?)", [photoId, pickedAt]);
+  await transaction.run("INSERT INTO photo (id, status) VALUES (?, 'picked')", [photoId]);
 }
 
 /** Returns `null` for a photo that was picked on another device. */
@@ -17,9 +16,10 @@ export async function setPhotoStatus(transaction, photoId, status) {
   transaction.markChanged('photo');
 }
 
-/** Returns `{ id, pickedAt }` for each photo with `status`, oldest first. */
-export function listPhotos(reader, status) {
-  return reader.getAll('SELECT id, picked_at AS pickedAt FROM photo WHERE status = ? ORDER BY picked_at', [status]);
+/** Lists the photos with `status`, in the order in which they were picked. */
+export async function listPhotoIds(reader, status) {
+  const rows = await reader.getAll('SELECT id FROM photo WHERE status = ? ORDER BY rowid', [status]);
+  return rows.map((row) => row.id);
 }
 
 export async function deletePhoto(transaction, photoId) {

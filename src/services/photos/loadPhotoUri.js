@@ -1,3 +1,5 @@
+import { downloadPhoto } from './photoRequests';
+
 /** Returns the URI of a file that shows the photo. Another device's photo is downloaded once, and then kept. */
 export async function loadPhotoUri({ api, photoStore }, photoId, { isThumbnail }) {
   const name = isThumbnail ? `${photoId}-thumbnail` : photoId;
@@ -5,6 +7,6 @@ export async function loadPhotoUri({ api, photoStore }, photoId, { isThumbnail }
   if (storedUri) {
     return storedUri;
   }
-  await photoStore.writeFile(name, await api.downloadPhoto(photoId, { isThumbnail }));
+  await photoStore.writeFile(name, await downloadPhoto(api, photoId, { isThumbnail }));
   return photoStore.getFileUri(name);
 }

@@ -1,11 +1,14 @@
 import { createApiClient } from '../api/createApiClient';
 import { createAuthenticatedClient } from '../api/createAuthenticatedClient';
+import { reportError } from '../crashReporting/reportError';
 import { openDatabase } from '../database/openDatabase';
+import { deleteUnusedPhotos } from '../photos/deleteUnusedPhotos';
+import { startPhotoUploads } from '../photos/startPhotoUploads';
 import { createSyncEngine } from '../sync/createSyncEngine';
 
 /**
- * Opens the database, the API client and the sync engine of `session`'s account. The caller starts the engine.
- * The file name comes from the session, so no account can open another's database.
+ * Opens the database, the API client, the sync engine and the photo files of `session`'s account. The caller starts
+ * the engine. The file name comes from the session, so no account can open another's database.
  */
 export async function openAccount({ adapters, session, onExpire, getNowMs = () => Date.now() }) {
   const { farmId, user } = session;
@@ -25,11 +28,17 @@ export async function openAccount({ adapters, session, onExpire, getNowMs = () =
   });
   const syncEngine = createSyncEngine({ adapters, database, api });
 
+  const { crashReporter } = adapters;
+  const photoStore = adapters.photos.openStore(farmId);
+  await deleteUnusedPhotos(database, photoStore).catch((error) => reportError(crashReporter, error, 'photoCleanup'));
+  const stopPhotoUploads = startPhotoUploads({ database, api, photoStore, syncEngine, crashReporter });
+
   return {
     farmId,
     database,
     api,
     syncEngine,
+    photoStore,
     renewSession(newSession) {
       syncEngine.stop();
       api.setTokens(newSession);
@@ -37,9 +46,11 @@ export async function openAccount({ adapters, session, onExpire, getNowMs = () =
     },
     async close({ shouldDeleteData = false } = {}) {
       syncEngine.stop();
+      stopPhotoUploads();
       await database.close();
       if (shouldDeleteData) {
         await adapters.sqlite.deleteDatabase(fileName);
+        await photoStore.deleteAllFiles();
       }
     },
   };

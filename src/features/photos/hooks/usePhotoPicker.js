@@ -1,16 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { validatePhoto } from '../../../domain/validation/photo';
+import { useAccount } from '../../../hooks/useAccount';
 import { useAdapters } from '../../../hooks/useAdapters';
-import { useDatabase } from '../../../hooks/useDatabase';
 import { reportError } from '../../../services/crashReporting/reportError';
 import { addPickedPhoto } from '../../../services/database/photoRepository';
-import { usePhotoStore } from './usePhotoStore';
 
 /** `pickPhoto` opens the picker, stores the image and calls `onPicked(photoId)`. `error` is `{ code, ...params }`. */
 export function usePhotoPicker(onPicked) {
   const { photos, randomUUID, crashReporter } = useAdapters();
-  const database = useDatabase();
-  const photoStore = usePhotoStore();
+  const { database, photoStore } = useAccount();
 
   async function pickAndStorePhoto() {
     const photo = await photos.pickPhoto();

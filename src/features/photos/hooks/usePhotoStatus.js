@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
-import { getPhotoStatus, listPhotos } from '../../../services/database/photoRepository';
+import { getPhotoStatus, listPhotoIds } from '../../../services/database/photoRepository';
 
 // A trigger on the record queue also changes the photo table.
 const PHOTO_TABLES = ['photo', 'pendingChange'];
@@ -13,10 +13,10 @@ export function usePhotoStatus(photoId) {
 }
 
 export function usePendingPhotoCount() {
-  const { data: pendingPhotos = [] } = useDatabaseQuery({
-    queryKey: ['pendingPhotos'],
+  const { data: pendingPhotoIds = [] } = useDatabaseQuery({
+    queryKey: ['pendingPhotoIds'],
     tables: PHOTO_TABLES,
-    queryFn: (database) => listPhotos(database, 'pending'),
+    queryFn: (database) => listPhotoIds(database, 'pending'),
   });
-  return pendingPhotos.length;
+  return pendingPhotoIds.length;
 }

@@ -2,8 +2,7 @@ export const PHOTO_TABLE = `
   -- One row for each photo that was picked on this device.
   CREATE TABLE photo (
     id TEXT PRIMARY KEY NOT NULL,
-    status TEXT NOT NULL CHECK (status IN ('picked', 'pending', 'uploaded', 'rejected')),
-    picked_at TEXT NOT NULL
+    status TEXT NOT NULL CHECK (status IN ('picked', 'pending', 'uploaded', 'rejected'))
   );
 
   -- Queues an upload in the transaction that queues its event: on the first save, and on "Send everything again".
