@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/common/FormTextField';
+
+export function EmailField(fieldProps) {
+  const { t } = useTranslation('auth');
+  return (
+    <FormTextField
+      name="email"
+      label={t('fields.email')}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...fieldProps}
+    />
+  );
+}

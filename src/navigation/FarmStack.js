@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountDeletionScreen } from '../features/auth/screens/AccountDeletionScreen';
+import { PasswordChangeScreen } from '../features/auth/screens/PasswordChangeScreen';
+import { PasswordResetScreen } from '../features/auth/screens/PasswordResetScreen';
+import { ReauthenticateScreen } from '../features/auth/screens/ReauthenticateScreen';
+import { ResetCodeScreen } from '../features/auth/screens/ResetCodeScreen';
+import { FarmEditorScreen } from '../features/farm/screens/FarmEditorScreen';
+import { FarmTabs } from './FarmTabs';
+import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator();
+
+/** The tabs, and the screens that open above them. */
+export function FarmStack() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={FarmTabs} />
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+      <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
+      <Stack.Group screenOptions={EDITOR_OPTIONS}>
+        <Stack.Screen name="FarmEditor" component={FarmEditorScreen} />
+        <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />
+        <Stack.Screen name="ChangePassword" component={PasswordChangeScreen} />
+        <Stack.Screen name="DeleteAccount" component={AccountDeletionScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

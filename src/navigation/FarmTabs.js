@@ -1,0 +1,16 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { FloatingTabBar } from './FloatingTabBar';
+import { SettingsTab } from './SettingsTab';
+import { STACK_OPTIONS } from './stackOptions';
+
+const Tabs = createBottomTabNavigator();
+
+export function FarmTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator screenOptions={STACK_OPTIONS} tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}>
+      <Tabs.Screen name="SettingsTab" component={SettingsTab} options={{ title: t('tabs.settings'), icon: 'cog' }} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/** Presses the control once it is on screen and enabled. */
+export async function pressControl(role, name) {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  await fireEvent.press(screen.getByRole(role, { name }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+
+export const openTab = (name) => pressControl('tab', name);
+
+export async function enterText(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Sets the DateTimeField `label` to `localIso`, a date or date-time in the farm's time zone. */
+export async function pickDateTime(label, localIso) {
+  await pressButton(new RegExp(`^${label}: `));
+  await enterText('Date picker', localIso);
+}
