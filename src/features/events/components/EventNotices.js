@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { MAX_DURATION_H } from '../../../domain/limits';
 import { validateDuration } from '../../../domain/validation/event';
+import { AllocationWarning } from '../../waterSources/components/AllocationWarning';
 import { haveRatesChanged } from '../form/eventRates';
 import { isRunOverdue } from '../form/eventTimes';
-import { canBecomeRun } from '../form/saveConfirmations';
+import { canBecomeRun, needsRolloverConfirmation } from '../form/saveConfirmations';
 import { PumpOverlapWarning } from './PumpOverlapWarning';
 
 /** The warnings and offers that do not prevent saving. */
@@ -12,6 +13,7 @@ export function EventNotices({ form, event, pump, context }) {
   const { t } = useTranslation('events');
   const { usesCurrentRates } = form.values;
   const hasPumpAndTimes = pump !== null && !validateDuration(event.durationH);
+  const hasVolume = Number.isFinite(event.volumeM3) && !needsRolloverConfirmation(event, context);
 
   return (
     <>
@@ -20,6 +22,7 @@ export function EventNotices({ form, event, pump, context }) {
       )}
       {canBecomeRun(event, context) && <Notice tone="water" icon="timer-outline" message={t('futureEnd.notice')} />}
       {hasPumpAndTimes && <PumpOverlapWarning recordId={event.id} pump={pump} start={event.start} end={event.end} />}
+      {hasPumpAndTimes && hasVolume && <AllocationWarning event={event} />}
       {haveRatesChanged(pump, context) && (
         <Notice
           tone="water"
