@@ -5,6 +5,8 @@ import { PasswordResetScreen } from '../features/auth/screens/PasswordResetScree
 import { ReauthenticateScreen } from '../features/auth/screens/ReauthenticateScreen';
 import { ResetCodeScreen } from '../features/auth/screens/ResetCodeScreen';
 import { FarmEditorScreen } from '../features/farm/screens/FarmEditorScreen';
+import { DeletedEventsScreen } from '../features/log/screens/DeletedEventsScreen';
+import { EventDetailScreen } from '../features/log/screens/EventDetailScreen';
 import { FarmTabs } from './FarmTabs';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 
@@ -15,6 +17,8 @@ export function FarmStack() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={FarmTabs} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="DeletedEvents" component={DeletedEventsScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>

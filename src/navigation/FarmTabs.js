@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from './FloatingTabBar';
+import { LogTab } from './LogTab';
 import { SettingsTab } from './SettingsTab';
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -10,6 +11,7 @@ export function FarmTabs() {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={STACK_OPTIONS} tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}>
+      <Tabs.Screen name="LogTab" component={LogTab} options={{ title: t('tabs.log'), icon: 'format-list-bulleted' }} />
       <Tabs.Screen name="SettingsTab" component={SettingsTab} options={{ title: t('tabs.settings'), icon: 'cog' }} />
     </Tabs.Navigator>
   );

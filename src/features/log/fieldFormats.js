@@ -2,7 +2,6 @@ import { listChangedFields } from '../../domain/eventHistory';
 import { VOLUME_DECIMALS } from '../../domain/eventTotals';
 
 const READING_DECIMALS = 6;
-const FLOW_RATE_DECIMALS = 3;
 
 /** Returns `formatField(field, value)` for the VERSION_FIELDS. Names are blank until `namesById` loads. */
 export function createFieldFormatter({ formatters, t, namesById }) {
@@ -18,7 +17,7 @@ export function createFieldFormatter({ formatters, t, namesById }) {
     durationH: formatters.formatDuration,
     volumeM3: (volumeM3) => `${formatters.formatNumber(volumeM3, VOLUME_DECIMALS)} m³`,
     volumeSource: (source) => t(`volumeSources.${source}`),
-    flowRateM3h: (flowRateM3h) => `${formatters.formatNumber(flowRateM3h, FLOW_RATE_DECIMALS)} m³/h`,
+    flowRateM3h: (flowRateM3h) => formatters.formatFlowRate({ flowRateM3h, flowUnit: 'cubicMetersPerHour' }),
     startMeterReading: formatReading,
     endMeterReading: formatReading,
     meterFactorM3: formatters.formatVolume,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildEvent, buildPump, buildZone } from '../../../test/builders';
 import { openTestDatabase } from '../../../test/openTestDatabase';
 import { mergeDays } from '../../domain/eventDays';
@@ -27,13 +27,17 @@ async function readAllDayPages(database, timeZone) {
 const eventsArbitrary = fc
   .array(fc.record({ step: fc.nat(12), volumeM3: fc.integer({ min: 1, max: 999 }) }), { maxLength: 100, size: 'max' })
   .map((items) =>
-    items.map(({ step, volumeM3 }) => buildEvent({ start: new Date(Date.UTC(2026, 0, 1) + step * 7 * HOUR_MS).toISOString(), volumeM3 })),
+    items.map(({ step, volumeM3 }) =>
+      buildEvent({ start: new Date(Date.UTC(2026, 0, 1) + step * 7 * HOUR_MS).toISOString(), volumeM3 }),
+    ),
   );
 
 describe('listEventPage', () => {
   test('adds the zone name, the area and the pump name', async () => {
     const event = buildEvent({ zoneId: zone.id, pumpId: pump.id });
-    expect(await listEventPage(await openLog([event]), {})).toEqual([{ ...event, zoneName: zone.name, areaHa: 10, pumpName: pump.name }]);
+    expect(await listEventPage(await openLog([event]), {})).toEqual([
+      { ...event, zoneName: zone.name, areaHa: 10, pumpName: pump.name },
+    ]);
   });
 
   test('lists an event whose zone has not been pulled', async () => {
@@ -68,7 +72,9 @@ describe('listEventPage', () => {
 
   test('includes the start of a range and excludes its end', async () => {
     const range = { start: '2026-01-01T00:00:00.000Z', end: '2026-02-01T00:00:00.000Z' };
-    const database = await openLog(['2025-12-31T23:59:59.999Z', range.start, range.end].map((start) => buildEvent({ start })));
+    const database = await openLog(
+      ['2025-12-31T23:59:59.999Z', range.start, range.end].map((start) => buildEvent({ start })),
+    );
     expect(await listEventPage(database, range)).toMatchObject([{ start: range.start }]);
   });
 

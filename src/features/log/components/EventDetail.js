@@ -4,8 +4,8 @@ import { ActionButton } from '../../../components/common/ActionButton';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { SPACE } from '../../../constants/metrics';
+import { useEventActions } from '../../events/hooks/useEventActions';
 import { PhotoPreview } from '../../photos/components/PhotoPreview';
-import { useEventDeletion } from '../hooks/useEventActions';
 import { EventCalculation } from './EventCalculation';
 import { EventFields } from './EventFields';
 import { EventHeader } from './EventHeader';
@@ -16,7 +16,13 @@ const MIN_COLUMN_WIDTH = 340;
 /** Everything about one event: in one column, or in two where they fit. */
 export function EventDetail({ event, onDeleted }) {
   const { t } = useTranslation('log');
-  const confirmDeletion = useEventDeletion(event, onDeleted);
+  const { deleteEvent } = useEventActions({ event });
+
+  async function confirmDeletion() {
+    if (await deleteEvent()) {
+      onDeleted?.();
+    }
+  }
 
   return (
     <ScrollContent isFullWidth>
@@ -41,7 +47,7 @@ export function EventDetail({ event, onDeleted }) {
             <ActionButton
               variant="dangerLink"
               icon="trash-can-outline"
-              label={t('detail.delete')}
+              label={t('events:deleteEvent.action')}
               onPress={confirmDeletion}
             />
           )}

@@ -10,7 +10,7 @@ import { ZoneThumbnail } from '../../../components/map/ZoneThumbnail';
 import { SPACE } from '../../../constants/metrics';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useZone } from '../../zones/hooks/useZones';
-import { useEventRestore } from '../hooks/useEventActions';
+import { useEventRestore } from '../hooks/useEventRestore';
 import { useEventSyncState } from '../hooks/useEventSyncState';
 
 /** The event's zone and day, its state, and its main action: Edit, or Restore when it is deleted. */

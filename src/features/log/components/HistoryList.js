@@ -3,7 +3,7 @@ import { Surface } from '../../../components/common/Surface';
 import { buildEventHistory } from '../../../domain/eventHistory';
 import { useDialog } from '../../../hooks/useDialog';
 import { describeChanges } from '../fieldFormats';
-import { useEventRestore } from '../hooks/useEventActions';
+import { useEventRestore } from '../hooks/useEventRestore';
 import { useFieldFormatter } from '../hooks/useFieldFormatter';
 import { HistoryEntry } from './HistoryEntry';
 
