@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createProjection, fitCamera } from './mapProjection';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -7,6 +7,7 @@ import { ResetCodeScreen } from '../features/auth/screens/ResetCodeScreen';
 import { FarmEditorScreen } from '../features/farm/screens/FarmEditorScreen';
 import { DeletedEventsScreen } from '../features/log/screens/DeletedEventsScreen';
 import { EventDetailScreen } from '../features/log/screens/EventDetailScreen';
+import { ZoneEditorScreen } from '../features/zoneEditor/screens/ZoneEditorScreen';
 import { FarmTabs } from './FarmTabs';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 
@@ -23,6 +24,7 @@ export function FarmStack() {
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
         <Stack.Screen name="FarmEditor" component={FarmEditorScreen} />
+        <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />
         <Stack.Screen name="ChangePassword" component={PasswordChangeScreen} />
         <Stack.Screen name="DeleteAccount" component={AccountDeletionScreen} />

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildScreenRectangle, toCoordinate } from '../../../../test/mapFixtures';
 import { getRings } from '../../../domain/geometry/ring';
 import { createShape, getNextBoundaryAddress, getNextHoleAddress } from '../shapeEdits';
