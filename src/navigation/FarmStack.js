@@ -4,6 +4,8 @@ import { PasswordChangeScreen } from '../features/auth/screens/PasswordChangeScr
 import { PasswordResetScreen } from '../features/auth/screens/PasswordResetScreen';
 import { ReauthenticateScreen } from '../features/auth/screens/ReauthenticateScreen';
 import { ResetCodeScreen } from '../features/auth/screens/ResetCodeScreen';
+import { EventEditorScreen } from '../features/events/screens/EventEditorScreen';
+import { StartRunScreen } from '../features/events/screens/StartRunScreen';
 import { FarmEditorScreen } from '../features/farm/screens/FarmEditorScreen';
 import { DeletedEventsScreen } from '../features/log/screens/DeletedEventsScreen';
 import { EventDetailScreen } from '../features/log/screens/EventDetailScreen';
@@ -23,6 +25,8 @@ export function FarmStack() {
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+        <Stack.Screen name="StartRun" component={StartRunScreen} />
         <Stack.Screen name="FarmEditor" component={FarmEditorScreen} />
         <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />

@@ -8,10 +8,10 @@ import { Page } from '../../../components/common/Page';
 import { PageFooter } from '../../../components/common/PageFooter';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SPACE } from '../../../constants/metrics';
+import { useEventDeletion } from '../../log/hooks/useEventActions';
 import { buildEventValues, parseEventValues, validateEventValues } from '../form/eventForm';
 import { findPump } from '../form/pumpDefaults';
 import { needsRolloverConfirmation } from '../form/saveConfirmations';
-import { useEventActions } from '../hooks/useEventActions';
 import { useEventSubmit } from '../hooks/useEventSubmit';
 import { useRecordingForm } from '../hooks/useRecordingForm';
 import { useRunActions } from '../hooks/useRunActions';
@@ -21,7 +21,7 @@ import { EventTotals } from './EventTotals';
 import { OptionalRows } from './OptionalRows';
 import { PumpField } from './PumpField';
 import { TimeFields } from './TimeFields';
-import { ZoneSummary } from './ZoneSummary';
+import { ZoneHeading } from './ZoneHeading';
 
 // A half-typed end reading is below the start reading, so an unconfirmed rollover gives no figures.
 function getVisibleTotals(event, context) {
@@ -35,21 +35,21 @@ export function EventForm({ title, context }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const scrollRef = useRef(null);
-  const { deleteEvent } = useEventActions(context);
-  const { cancelRun } = useRunActions();
   const { form, closeScreen } = useRecordingForm({
     context,
     buildValues: buildEventValues,
     validateValues: validateEventValues,
     saveValues: useEventSubmit(context),
   });
+  const deleteEvent = useEventDeletion(context.event, closeScreen);
+  const { cancelRun } = useRunActions();
 
   const { zone, pumps, run, event: storedEvent } = context;
   const event = parseEventValues(form.values, context);
   const sectionProps = { form, event, context, pump: findPump(pumps, event.pumpId) };
 
-  async function removeStoredRecord() {
-    if (await (run ? cancelRun(run) : deleteEvent())) {
+  async function cancelRunAndClose() {
+    if (await cancelRun(run)) {
       closeScreen();
     }
   }
@@ -62,14 +62,14 @@ export function EventForm({ title, context }) {
   const removeAction = (run || storedEvent) && {
     icon: 'trash-can-outline',
     label: t(run ? 'cancelRun.action' : 'deleteEvent.action'),
-    onPress: removeStoredRecord,
+    onPress: run ? cancelRunAndClose : deleteEvent,
   };
 
   return (
     <Page background="card" title={title} action={removeAction} onClose={navigation.goBack}>
       <ScrollContent ref={scrollRef} contentStyle={styles.content}>
         <View style={styles.mainFields}>
-          <ZoneSummary zone={zone} />
+          <ZoneHeading zone={zone} />
           <PumpField form={form} pumpId={event.pumpId} pumps={pumps} zoneId={zone.id} />
           <DurationField form={form} usualDurationsH={context.usualDurationsH} />
           <TimeFields {...sectionProps} />

@@ -15,7 +15,7 @@ import { LastReadingHint } from './LastReadingHint';
 import { PumpField } from './PumpField';
 import { PumpOverlapWarning } from './PumpOverlapWarning';
 import { RecordedByField } from './RecordedByField';
-import { ZoneSummary } from './ZoneSummary';
+import { ZoneHeading } from './ZoneHeading';
 
 export function RunForm({ title, context }) {
   const { t } = useTranslation('events');
@@ -39,7 +39,7 @@ export function RunForm({ title, context }) {
       onClose={navigation.goBack}
       footer={<ActionButton icon="timer-outline" label={t('startRun.action')} onPress={() => form.handleSubmit()} />}
     >
-      <ZoneSummary zone={zone} />
+      <ZoneHeading zone={zone} />
       <PumpField form={form} pumpId={run.pumpId} pumps={pumps} zoneId={zone.id} />
       <DateTimeField
         label={t('times.start')}

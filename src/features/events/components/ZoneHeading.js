@@ -4,7 +4,7 @@ import { ZoneThumbnail } from '../../../components/map/ZoneThumbnail';
 import { SIZE, SPACE } from '../../../constants/metrics';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-export function ZoneSummary({ zone }) {
+export function ZoneHeading({ zone }) {
   const { formatArea } = useFormatters();
   return (
     <View style={styles.row}>
