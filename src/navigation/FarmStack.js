@@ -4,6 +4,7 @@ import { PasswordChangeScreen } from '../features/auth/screens/PasswordChangeScr
 import { PasswordResetScreen } from '../features/auth/screens/PasswordResetScreen';
 import { ReauthenticateScreen } from '../features/auth/screens/ReauthenticateScreen';
 import { ResetCodeScreen } from '../features/auth/screens/ResetCodeScreen';
+import { BoundaryImportScreen } from '../features/boundaryFiles/screens/BoundaryImportScreen';
 import { EventEditorScreen } from '../features/events/screens/EventEditorScreen';
 import { StartRunScreen } from '../features/events/screens/StartRunScreen';
 import { FarmEditorScreen } from '../features/farm/screens/FarmEditorScreen';
@@ -25,6 +26,7 @@ export function FarmStack() {
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
+        <Stack.Screen name="BoundaryImport" component={BoundaryImportScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="StartRun" component={StartRunScreen} />
         <Stack.Screen name="FarmEditor" component={FarmEditorScreen} />
