@@ -8,7 +8,7 @@ import { Page } from '../../../components/common/Page';
 import { PageFooter } from '../../../components/common/PageFooter';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SPACE } from '../../../constants/metrics';
-import { useEventDeletion } from '../../log/hooks/useEventActions';
+import { useEventDeletion } from '../../log/hooks/.js';
 import { buildEventValues, parseEventValues, validateEventValues } from '../form/eventForm';
 import { findPump } from '../form/pumpDefaults';
 import { needsRolloverConfirmation } from '../form/saveConfirmations';
