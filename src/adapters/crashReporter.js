@@ -1,4 +1,4 @@
-/* global ErrorUtils, HermesInternal */
+/* global HermesInternal */
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import { reportError, sanitizeError } from '../services/crashReporting/reportError';
 

@@ -105,6 +105,7 @@ export function createFakeApi() {
     getResetCode: (email) => accounts.findByEmail(email).resetCode,
     getSockets: (email) => [...accounts.findByEmail(email).sockets],
     getCalls: (pathPrefix = '/') => calls.filter(({ path }) => path.startsWith(pathPrefix)),
+    clearCalls: () => calls.splice(0),
 
     // Each fault applies to the next `callCount` calls under `pathPrefix`: by default, to all calls.
     dropRequests: (pathPrefix, callCount) => addFault({ dropsRequest: true }, pathPrefix, callCount),
