@@ -8,10 +8,10 @@ import { Page } from '../../../components/common/Page';
 import { PageFooter } from '../../../components/common/PageFooter';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SPACE } from '../../../constants/metrics';
-import { useEventDeletion } from '../../log/hooks/.js';
 import { buildEventValues, parseEventValues, validateEventValues } from '../form/eventForm';
 import { findPump } from '../form/pumpDefaults';
 import { needsRolloverConfirmation } from '../form/saveConfirmations';
+import { useEventActions } from '../hooks/useEventActions';
 import { useEventSubmit } from '../hooks/useEventSubmit';
 import { useRecordingForm } from '../hooks/useRecordingForm';
 import { useRunActions } from '../hooks/useRunActions';
@@ -35,21 +35,21 @@ export function EventForm({ title, context }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const scrollRef = useRef(null);
+  const { deleteEvent } = useEventActions(context);
+  const { cancelRun } = useRunActions();
   const { form, closeScreen } = useRecordingForm({
     context,
     buildValues: buildEventValues,
     validateValues: validateEventValues,
     saveValues: useEventSubmit(context),
   });
-  const deleteEvent = useEventDeletion(context.event, closeScreen);
-  const { cancelRun } = useRunActions();
 
   const { zone, pumps, run, event: storedEvent } = context;
   const event = parseEventValues(form.values, context);
   const sectionProps = { form, event, context, pump: findPump(pumps, event.pumpId) };
 
-  async function cancelRunAndClose() {
-    if (await cancelRun(run)) {
+  async function removeStoredRecord() {
+    if (await (run ? cancelRun(run) : deleteEvent())) {
       closeScreen();
     }
   }
@@ -62,7 +62,7 @@ export function EventForm({ title, context }) {
   const removeAction = (run || storedEvent) && {
     icon: 'trash-can-outline',
     label: t(run ? 'cancelRun.action' : 'deleteEvent.action'),
-    onPress: run ? cancelRunAndClose : deleteEvent,
+    onPress: removeStoredRecord,
   };
 
   return (

@@ -11,7 +11,7 @@ import {
   needsRolloverConfirmation,
   needsVolumeConfirmation,
 } from '../form/saveConfirmations';
-import { useEventSave } from './useEventSave';
+import { useEventActions } from './useEventActions';
 import { useRunActions } from './useRunActions';
 
 /** Returns a function that asks what Save must ask about valid values, saves them, and resolves to whether it did. */
@@ -19,7 +19,7 @@ export function useEventSubmit(context) {
   const { t } = useTranslation('events');
   const { chooseOption, confirmAction } = useDialog();
   const { formatDayAndTime, formatDuration, formatVolume } = useFormatters();
-  const saveEvent = useEventSave(context);
+  const { saveEvent } = useEventActions(context);
   const { startRun } = useRunActions();
 
   function confirmRun({ start }) {
