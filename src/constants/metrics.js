@@ -6,6 +6,7 @@ export const SIZE = {
   touchTarget: 48,
   control: 52,
   tabBar: 64,
+  maxTabBarWidth: 460,
   sidePanel: 380,
   maxSheetWidth: 480,
   maxFormWidth: 640,

@@ -10,7 +10,11 @@ import { StartRunScreen } from '../features/events/screens/StartRunScreen';
 import { FarmEditorScreen } from '../features/farm/screens/FarmEditorScreen';
 import { DeletedEventsScreen } from '../features/log/screens/DeletedEventsScreen';
 import { EventDetailScreen } from '../features/log/screens/EventDetailScreen';
+import { AssignPumpsScreen } from '../features/pumps/screens/AssignPumpsScreen';
+import { PumpEditorScreen } from '../features/pumps/screens/PumpEditorScreen';
 import { ZoneEditorScreen } from '../features/zoneEditor/screens/ZoneEditorScreen';
+import { ArchivedZonesScreen } from '../features/zones/screens/ArchivedZonesScreen';
+import { ZoneDetailScreen } from '../features/zones/screens/ZoneDetailScreen';
 import { FarmTabs } from './FarmTabs';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 
@@ -21,6 +25,8 @@ export function FarmStack() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={FarmTabs} />
+      <Stack.Screen name="ArchivedZones" component={ArchivedZonesScreen} />
+      <Stack.Screen name="ArchivedZoneDetail" component={ZoneDetailScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="DeletedEvents" component={DeletedEventsScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
@@ -29,6 +35,8 @@ export function FarmStack() {
         <Stack.Screen name="BoundaryImport" component={BoundaryImportScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="StartRun" component={StartRunScreen} />
+        <Stack.Screen name="PumpEditor" component={PumpEditorScreen} />
+        <Stack.Screen name="AssignPumps" component={AssignPumpsScreen} />
         <Stack.Screen name="FarmEditor" component={FarmEditorScreen} />
         <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', left: SPACE.md, right: SPACE.md, alignItems: 'center', pointerEvents: 'box-none' },
   bar: {
     width: '100%',
-    maxWidth: 460,
+    maxWidth: SIZE.maxTabBarWidth,
     height: SIZE.tabBar,
     flexDirection: 'row',
     padding: 6,

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../limits';
-import { normalizeName } from '../names';
+import { getNameKey, normalizeName } from '../names';
 
 // The server counts code points, not UTF-16 code units.
 function validateLength(text, maxLength) {
@@ -12,6 +12,11 @@ export function validateOptionalName(name) {
 
 export function validateRequiredName(name) {
   return normalizeName(name ?? '') === '' ? { code: 'nameRequired' } : validateOptionalName(name);
+}
+
+/** Also refuses a name whose key is in the set `takenNameKeys`. */
+export function validateUniqueName(name, takenNameKeys) {
+  return validateRequiredName(name) ?? (takenNameKeys.has(getNameKey(name)) ? { code: 'nameTaken' } : null);
 }
 
 export function validateNotes(notes) {

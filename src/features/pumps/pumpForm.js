@@ -3,7 +3,7 @@ import { convertFlowFromM3h, convertFlowToM3h } from '../../domain/flowUnits';
 import { toMajorUnits, toMinorUnits } from '../../domain/money';
 import { formatDecimalInput, parseNumberField, roundTo } from '../../domain/numbers';
 
-export const FLOW_RATE_DECIMALS = 4;
+const FLOW_RATE_DECIMALS = 4;
 
 export const NEW_PUMP = {
   name: '',
@@ -13,7 +13,6 @@ export const NEW_PUMP = {
   meterFactorM3: 1,
   waterSourceId: null,
   notes: '',
-  status: 'active',
 };
 
 function formatFlowRateInput({ flowRateM3h }, flowUnit, { decimalSeparator }) {
@@ -51,7 +50,9 @@ export function changeFlowUnit(values, flowUnit, pump, format) {
 export function parsePumpValues(values, pump, format) {
   const { currency, decimalSeparator } = format;
   const { name, flowUnit, meterFactorM3, waterSourceId } = values;
-  const typedFlowRateM3h = parseNumberField(values.flowRate, decimalSeparator, (rate) => convertFlowToM3h(rate, flowUnit));
+  const typedFlowRateM3h = parseNumberField(values.flowRate, decimalSeparator, (rate) =>
+    convertFlowToM3h(rate, flowUnit),
+  );
   return {
     name,
     flowRateM3h: isFlowRateEdited(values, pump, format) ? typedFlowRateM3h : pump.flowRateM3h,
@@ -61,4 +62,14 @@ export function parsePumpValues(values, pump, format) {
     waterSourceId,
     notes: values.notes.trim(),
   };
+}
+
+/** Returns an assignment for each zone that is in only one of the two lists. */
+export function listChangedAssignments(pumpId, previousZoneIds, zoneIds) {
+  const addedIds = zoneIds.filter((zoneId) => !previousZoneIds.includes(zoneId));
+  const removedIds = previousZoneIds.filter((zoneId) => !zoneIds.includes(zoneId));
+  return [
+    ...addedIds.map((zoneId) => ({ zoneId, pumpId, isAssigned: true })),
+    ...removedIds.map((zoneId) => ({ zoneId, pumpId, isAssigned: false })),
+  ];
 }

@@ -22,6 +22,11 @@ async function assertNoActiveRun(reader, table, id) {
   }
 }
 
+export async function listTakenNameKeys(reader, table) {
+  const rows = await reader.getAll(`SELECT name_key FROM ${table} WHERE status = 'active' AND deleted = 0`);
+  return new Set(rows.map((row) => row.name_key));
+}
+
 async function assertNameIsFree(reader, table, { id = null, name }) {
   const sql = `SELECT 1 FROM ${table} WHERE name_key = ? AND id IS NOT ? AND status = 'active' AND deleted = 0`;
   if (await reader.getFirst(sql, [getNameKey(name), id])) {

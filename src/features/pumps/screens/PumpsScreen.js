@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Page } from '../../../components/common/Page';
+import { QueryFallback } from '../../../components/common/QueryFallback';
+import { ScrollContent } from '../../../components/common/ScrollContent';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { SplitView } from '../../../components/common/SplitView';
+import { useLayout } from '../../../hooks/useLayout';
+import { useSeasonTotalsByPump } from '../../reports/hooks/useSeasonTotals';
+import { PumpDetail } from '../components/PumpDetail';
+import { PumpList } from '../components/PumpList';
+import { usePumps } from '../hooks/usePumps';
+
+const sortByStatus = (pumps) =>
+  ['active', 'archived'].flatMap((status) => pumps.filter((pump) => pump.status === status));
+
+export function PumpsScreen({ navigation }) {
+  const { t } = useTranslation('pumps');
+  const pumpsQuery = usePumps();
+  // A hidden tab stays mounted, and must not sum the season after every saved event.
+  const seasonQuery = useSeasonTotalsByPump({ enabled: useIsFocused() });
+  return (
+    <Page title={t('tabs.pumps')}>
+      {pumpsQuery.data && seasonQuery.data ? (
+        <PumpsContent navigation={navigation} pumps={sortByStatus(pumpsQuery.data)} season={seasonQuery.data} />
+      ) : (
+        <QueryFallback queries={[pumpsQuery, seasonQuery]} />
+      )}
+    </Page>
+  );
+}
+
+function PumpsContent({ navigation, pumps, season }) {
+  const { t } = useTranslation('pumps');
+  const { isTablet } = useLayout();
+  const [selectedPumpId, setSelectedPumpId] = useState(null);
+  const addAction = { icon: 'plus', label: t('add'), onPress: () => navigation.navigate('PumpEditor') };
+  const listProps = { pumps, season, addAction };
+
+  if (pumps.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState icon="water-pump" title={t('empty.title')} message={t('empty.message')} action={addAction} />
+      </ScrollContent>
+    );
+  }
+  if (!isTablet) {
+    return <PumpList {...listProps} onPumpPress={(pumpId) => navigation.navigate('PumpDetail', { pumpId })} />;
+  }
+
+  const pump = pumps.find(({ id }) => id === selectedPumpId) ?? pumps[0];
+  const editAction = {
+    icon: 'pencil-outline',
+    label: t('edit'),
+    onPress: () => navigation.navigate('PumpEditor', { pumpId: pump.id }),
+  };
+  return (
+    <SplitView panel={<PumpList {...listProps} selectedPumpId={pump.id} onPumpPress={setSelectedPumpId} />}>
+      <PumpDetail
+        key={pump.id}
+        pump={pump}
+        season={season}
+        heading={<SectionHeading title={pump.name} action={editAction} />}
+      />
+    </SplitView>
+  );
+}

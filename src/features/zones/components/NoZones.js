@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/common/ActionButton';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ScrollContent } from '../../../components/common/ScrollContent';
+import { SPACE } from '../../../constants/metrics';
+import { RunningBanners } from '../../events/components/RunningBanners';
+import { DraftNotice } from '../../zoneEditor/components/DraftNotice';
+
+/** The zone list's empty state. It takes EmptyState's `message` and `action`. */
+export function NoZones(emptyStateProps) {
+  const { t } = useTranslation('zones');
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <DraftNotice />
+      <RunningBanners />
+      <View style={styles.center}>
+        <EmptyState icon="vector-polygon" title={t('empty.title')} style={styles.emptyState} {...emptyStateProps} />
+        <ActionButton variant="link" label={t('empty.import')} onPress={() => navigation.navigate('BoundaryImport')} />
+      </View>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { flexGrow: 1, justifyContent: 'center' },
+  emptyState: { flexGrow: 0, paddingVertical: SPACE.xs },
+});

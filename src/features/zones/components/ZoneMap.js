@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/common/IconButton';
+import { FarmMap } from '../../../components/map/FarmMap';
+import { ELEVATION, SIZE, SPACE } from '../../../constants/metrics';
+import { useLayout } from '../../../hooks/useLayout';
+import { SyncPill } from '../../sync/components/SyncPill';
+import { DepthLegend } from './DepthLegend';
+
+/** A FarmMap with the sync status, the depth switch and its legend. Other views hide its bottom `coveredHeight`. */
+export function ZoneMap({ depthMap, coveredHeight, onToggleDepth, ...mapProps }) {
+  const { t } = useTranslation('zones');
+  const { insets } = useLayout();
+  const [legendHeight, setLegendHeight] = useState(0);
+  const toolbarTop = insets.top + SPACE.lg;
+  const padding = { top: toolbarTop + SIZE.touchTarget, bottom: coveredHeight + (depthMap ? legendHeight : 0) };
+
+  return (
+    <View style={styles.container}>
+      <FarmMap padding={padding} {...mapProps} />
+      <View style={[styles.toolbar, { top: toolbarTop, marginRight: insets.right }]}>
+        <View style={styles.syncStatus}>
+          <SyncPill />
+        </View>
+        {mapProps.zones.length > 0 && (
+          <IconButton
+            role="switch"
+            aria-checked={Boolean(depthMap)}
+            variant={depthMap ? 'water' : 'floating'}
+            icon={depthMap ? 'layers' : 'layers-outline'}
+            label={t('depthMap.toggle')}
+            onPress={onToggleDepth}
+            style={ELEVATION.floating}
+          />
+        )}
+      </View>
+      {depthMap && (
+        <View
+          onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
+          style={[styles.legend, { bottom: coveredHeight }]}
+        >
+          <DepthLegend depthMap={depthMap} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  toolbar: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg + SIZE.touchTarget + SPACE.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  syncStatus: { flexShrink: 1 },
+  legend: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    paddingBottom: SPACE.sm,
+    pointerEvents: 'none',
+  },
+});
