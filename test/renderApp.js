@@ -37,12 +37,16 @@ export function renderSignedOutApp(options = {}) {
   return launchApp(prepareDevice(options));
 }
 
-/** Renders the whole app, signed in to an account that has a farm and `records`, which are keyed by table. */
-export async function renderApp({ records, ...options } = {}) {
+/** Renders the whole app, signed in to an account that has exactly `records`, which are keyed by table. */
+export async function renderSignedInApp({ records, ...options } = {}) {
   const device = prepareDevice(options);
-  const session = device.api.createAccount({ records: { farm: [buildFarm()], ...records } });
-  await saveSession(device.adapters.secureStore, session);
-  const app = await launchApp(device);
+  await saveSession(device.adapters.secureStore, device.api.createAccount({ records }));
+  return launchApp(device);
+}
+
+/** Renders the whole app at Zones Map, signed in to an account that has a farm and `records`. */
+export async function renderApp({ records, ...options } = {}) {
+  const app = await renderSignedInApp({ records: { farm: [buildFarm()], ...records }, ...options });
   await screen.findAllByRole('tab');
   return app;
 }

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 /** Presses the control once it is on screen and enabled. */
 export async function pressControl(role, name) {
   await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  await fireEvent.press(screen.getByRole(role, { name }));
+  await userEvent.press(screen.getByRole(role, { name }));
 }
 
 export const pressButton = (name) => pressControl('button', name);
