@@ -3,6 +3,7 @@ import { FirstSyncScreen } from '../features/auth/screens/FirstSyncScreen';
 import { FormattersProvider } from '../features/farm/components/FormattersProvider';
 import { FarmSetupScreen } from '../features/farm/screens/FarmSetupScreen';
 import { useApplyLanguagePreference } from '../features/settings/hooks/useLanguagePreference';
+import { StopConflictGate } from '../features/sync/components/StopConflictGate';
 import { useInitialSync } from '../features/sync/hooks/useInitialSync';
 import { useFarmQuery } from '../hooks/useFarm';
 import { FarmStack } from './FarmStack';
@@ -26,7 +27,9 @@ export function FarmGate() {
   return (
     <FormattersProvider>
       <NavigationRoot>
-        <FarmStack />
+        <StopConflictGate>
+          <FarmStack />
+        </StopConflictGate>
       </NavigationRoot>
     </FormattersProvider>
   );

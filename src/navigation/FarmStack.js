@@ -12,6 +12,7 @@ import { DeletedEventsScreen } from '../features/log/screens/DeletedEventsScreen
 import { EventDetailScreen } from '../features/log/screens/EventDetailScreen';
 import { AssignPumpsScreen } from '../features/pumps/screens/AssignPumpsScreen';
 import { PumpEditorScreen } from '../features/pumps/screens/PumpEditorScreen';
+import { SyncStatusScreen } from '../features/sync/screens/SyncStatusScreen';
 import { ZoneEditorScreen } from '../features/zoneEditor/screens/ZoneEditorScreen';
 import { ArchivedZonesScreen } from '../features/zones/screens/ArchivedZonesScreen';
 import { ZoneDetailScreen } from '../features/zones/screens/ZoneDetailScreen';
@@ -29,6 +30,7 @@ export function FarmStack() {
       <Stack.Screen name="ArchivedZoneDetail" component={ZoneDetailScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="DeletedEvents" component={DeletedEventsScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>

@@ -9,9 +9,16 @@ export function createApiClient({ apiUrl, fetch }) {
 
   async function sendWithTimeout(method, path, { timeoutMs = DEFAULT_TIMEOUT_MS, ...options }) {
     const controller = new AbortController();
-    const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+    let timeoutId;
+    // Aborting is not enough: on Android, Expo's fetch never settles the read of a body that is cut off.
+    const timeout = new Promise((_resolve, reject) => {
+      timeoutId = setTimeout(() => {
+        reject(new Error(`No complete response within timeoutMs (${timeoutMs}).`));
+        controller.abort();
+      }, timeoutMs);
+    });
     try {
-      return await client.request(method, path, { ...options, signal: controller.signal });
+      return await Promise.race([client.request(method, path, { ...options, signal: controller.signal }), timeout]);
     } catch (error) {
       throw new NetworkError(error);
     } finally {
