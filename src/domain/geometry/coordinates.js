@@ -14,7 +14,7 @@ const LINK_PATTERNS = [
 ].map((source) => new RegExp(source, 'i'));
 
 const AXIS_LABEL_PATTERN = /\b(LAT(ITUDE?)?|LON(G|GITUDE?)?|LNG)\b\.?/g;
-const PUNCTUATION_PATTERN = /^[\s,;:=/()[\]{}°'"′″‘’“”´]*$/;
+const PUNCTUATION_PATTERN = /^[\s\u200b-\u200f,;:=/()[\]{}°'"′″‘’“”´]*$/;
 
 // "O" is the Spanish abbreviation of west.
 const HEMISPHERES = {

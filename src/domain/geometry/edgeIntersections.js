@@ -1,4 +1,5 @@
 import { orient2d } from 'robust-predicates';
+import { findNearbyEdgePairs } from './nearbyEdges';
 import { unwrapLongitude } from './ring';
 
 // Edges are straight in longitude (x) and latitude (y), and orientation tests are exact. The server tests the same way.
@@ -15,37 +16,13 @@ export function buildEdges(ring, groupIndex, referenceLng) {
     const y1 = start.lat;
     const y2 = end.lat;
     if (x1 !== x2 || y1 !== y2) {
-      const minX = x1 < x2 ? x1 : x2;
-      const maxX = x1 < x2 ? x2 : x1;
-      const minY = y1 < y2 ? y1 : y2;
-      const maxY = y1 < y2 ? y2 : y1;
-      edges.push({ minX, maxX, minY, maxY, edgeCount: 1, x1, y1, x2, y2, groupIndex, index, nextEdge: null });
+      edges.push({ x1, y1, x2, y2, groupIndex, index, nextEdge: null });
     }
   }
   for (let index = 0; index < edges.length; index += 1) {
     edges[index].nextEdge = edges[(index + 1) % edges.length];
   }
   return edges;
-}
-
-/** Builds a binary tree of bounding boxes whose leaves are the edges. Consecutive edges are close, so no sort is needed. */
-function buildBoxTree(edges, startIndex, endIndex) {
-  const edgeCount = endIndex - startIndex;
-  if (edgeCount === 1) {
-    return edges[startIndex];
-  }
-  const middleIndex = startIndex + (edgeCount >> 1);
-  const left = buildBoxTree(edges, startIndex, middleIndex);
-  const right = buildBoxTree(edges, middleIndex, endIndex);
-  return {
-    minX: left.minX < right.minX ? left.minX : right.minX,
-    maxX: left.maxX > right.maxX ? left.maxX : right.maxX,
-    minY: left.minY < right.minY ? left.minY : right.minY,
-    maxY: left.maxY > right.maxY ? left.maxY : right.maxY,
-    edgeCount,
-    left,
-    right,
-  };
 }
 
 function isDoubledBack({ x1, y1, x2, y2, nextEdge }) {
@@ -59,7 +36,13 @@ function isOnOneSide(edge, { x1, y1, x2, y2 }) {
   return (startSide > 0 && endSide > 0) || (startSide < 0 && endSide < 0);
 }
 
-/** Requires that the bounding boxes of the edges intersect, which decides the collinear case. */
+function areRangesDisjoint(firstStart, firstEnd, secondStart, secondEnd) {
+  return (
+    Math.max(firstStart, firstEnd) < Math.min(secondStart, secondEnd) ||
+    Math.max(secondStart, secondEnd) < Math.min(firstStart, firstEnd)
+  );
+}
+
 function areEdgesIntersecting(first, second) {
   if (first.nextEdge === second) {
     return isDoubledBack(first);
@@ -67,30 +50,12 @@ function areEdgesIntersecting(first, second) {
   if (second.nextEdge === first) {
     return isDoubledBack(second);
   }
-  return !isOnOneSide(first, second) && !isOnOneSide(second, first);
-}
-
-function collectPairsBetween(first, second, pairs) {
-  if (first.minX > second.maxX || second.minX > first.maxX || first.minY > second.maxY || second.minY > first.maxY) {
-    return;
-  }
-  if (first.edgeCount > second.edgeCount) {
-    collectPairsBetween(first.left, second, pairs);
-    collectPairsBetween(first.right, second, pairs);
-  } else if (second.edgeCount > 1) {
-    collectPairsBetween(first, second.left, pairs);
-    collectPairsBetween(first, second.right, pairs);
-  } else if (areEdgesIntersecting(first, second)) {
-    pairs.push([first, second]);
-  }
-}
-
-function collectPairsWithin(node, pairs) {
-  if (node.edgeCount > 1) {
-    collectPairsWithin(node.left, pairs);
-    collectPairsWithin(node.right, pairs);
-    collectPairsBetween(node.left, node.right, pairs);
-  }
+  const isSeparated =
+    areRangesDisjoint(first.x1, first.x2, second.x1, second.x2) ||
+    areRangesDisjoint(first.y1, first.y2, second.y1, second.y2) ||
+    isOnOneSide(first, second) ||
+    isOnOneSide(second, first);
+  return !isSeparated;
 }
 
 /**
@@ -98,11 +63,7 @@ function collectPairsWithin(node, pairs) {
  * The two edges of a pair are in the order of `edges`.
  */
 export function findIntersectingPairs(edges) {
-  const pairs = [];
-  if (edges.length > 0) {
-    collectPairsWithin(buildBoxTree(edges, 0, edges.length), pairs);
-  }
-  return pairs;
+  return findNearbyEdgePairs(edges, areEdgesIntersecting);
 }
 
 /** Returns the intersecting pairs among the edges of `rings`. An edge's `groupIndex` is the index of its ring. */

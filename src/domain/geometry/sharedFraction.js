@@ -6,6 +6,9 @@ import { getRings } from './ring';
 // Only an area is needed, so this sums horizontal strips instead. No edge starts, ends or crosses another within a
 // strip, which makes the width at its middle, times its height, exact.
 
+const getMinY = (edge) => Math.min(edge.y1, edge.y2);
+const getMaxY = (edge) => Math.max(edge.y1, edge.y2);
+
 function findCrossingY([first, second]) {
   const getOffset = (x, y) => (second.x2 - second.x1) * (y - second.y1) - (second.y2 - second.y1) * (x - second.x1);
   const startOffset = getOffset(first.x1, first.y1);
@@ -16,18 +19,18 @@ function findCrossingY([first, second]) {
 
 /** Returns the strips between `minY` and `maxY`, each with the edges that span it. */
 function splitIntoStrips(edges, minY, maxY) {
-  const edgesInRange = edges.filter((edge) => edge.maxY >= minY && edge.minY <= maxY);
+  const edgesInRange = edges.filter((edge) => getMaxY(edge) >= minY && getMinY(edge) <= maxY);
   const allYs = [...edgesInRange.map((edge) => edge.y1), ...findIntersectingPairs(edgesInRange).map(findCrossingY)];
   const ys = [...new Set(allYs)].filter((y) => y >= minY && y <= maxY).sort((first, second) => first - second);
-  const pendingEdges = edgesInRange.sort((first, second) => second.minY - first.minY);
+  const pendingEdges = edgesInRange.sort((first, second) => getMinY(second) - getMinY(first));
 
   let activeEdges = [];
   return ys.slice(0, -1).map((bottomY, index) => {
     const startedEdges = [];
-    while (pendingEdges.length > 0 && pendingEdges[pendingEdges.length - 1].minY <= bottomY) {
+    while (pendingEdges.length > 0 && getMinY(pendingEdges[pendingEdges.length - 1]) <= bottomY) {
       startedEdges.push(pendingEdges.pop());
     }
-    activeEdges = activeEdges.concat(startedEdges).filter((edge) => edge.maxY > bottomY);
+    activeEdges = activeEdges.concat(startedEdges).filter((edge) => getMaxY(edge) > bottomY);
     return { bottomY, topY: ys[index + 1], edges: activeEdges };
   });
 }
