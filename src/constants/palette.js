@@ -5,6 +5,7 @@ export const PALETTE = {
   water: '#1565C0',
   waterTint: '#E3F2FD',
   waterChart: '#1E88E5',
+  comparisonChart: '#B0BEC5',
 
   text: '#1A1A2E',
   textMuted: '#5F6368',

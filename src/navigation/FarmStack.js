@@ -12,7 +12,10 @@ import { DeletedEventsScreen } from '../features/log/screens/DeletedEventsScreen
 import { EventDetailScreen } from '../features/log/screens/EventDetailScreen';
 import { AssignPumpsScreen } from '../features/pumps/screens/AssignPumpsScreen';
 import { PumpEditorScreen } from '../features/pumps/screens/PumpEditorScreen';
+import { WaterStatementScreen } from '../features/reports/screens/WaterStatementScreen';
 import { SyncStatusScreen } from '../features/sync/screens/SyncStatusScreen';
+import { WaterSourceEditorScreen } from '../features/waterSources/screens/WaterSourceEditorScreen';
+import { WaterSourcesScreen } from '../features/waterSources/screens/WaterSourcesScreen';
 import { ZoneEditorScreen } from '../features/zoneEditor/screens/ZoneEditorScreen';
 import { ArchivedZonesScreen } from '../features/zones/screens/ArchivedZonesScreen';
 import { ZoneDetailScreen } from '../features/zones/screens/ZoneDetailScreen';
@@ -31,6 +34,8 @@ export function FarmStack() {
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="DeletedEvents" component={DeletedEventsScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="WaterSources" component={WaterSourcesScreen} />
+      <Stack.Screen name="WaterStatement" component={WaterStatementScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
       <Stack.Group screenOptions={EDITOR_OPTIONS}>
@@ -41,6 +46,7 @@ export function FarmStack() {
         <Stack.Screen name="AssignPumps" component={AssignPumpsScreen} />
         <Stack.Screen name="FarmEditor" component={FarmEditorScreen} />
         <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="WaterSourceEditor" component={WaterSourceEditorScreen} />
         <Stack.Screen name="Reauthenticate" component={ReauthenticateScreen} />
         <Stack.Screen name="ChangePassword" component={PasswordChangeScreen} />
         <Stack.Screen name="DeleteAccount" component={AccountDeletionScreen} />

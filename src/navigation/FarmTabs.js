@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from './FloatingTabBar';
 import { LogTab } from './LogTab';
 import { PumpsTab } from './PumpsTab';
+import { ReportsTab } from './ReportsTab';
 import { SettingsTab } from './SettingsTab';
 import { STACK_OPTIONS } from './stackOptions';
 import { ZonesTab } from './ZonesTab';
@@ -16,6 +17,7 @@ export function FarmTabs() {
       <Tabs.Screen name="ZonesTab" component={ZonesTab} options={{ title: t('tabs.zones'), icon: 'map' }} />
       <Tabs.Screen name="LogTab" component={LogTab} options={{ title: t('tabs.log'), icon: 'format-list-bulleted' }} />
       <Tabs.Screen name="PumpsTab" component={PumpsTab} options={{ title: t('tabs.pumps'), icon: 'water-pump' }} />
+      <Tabs.Screen name="ReportsTab" component={ReportsTab} options={{ title: t('tabs.reports'), icon: 'chart-bar' }} />
       <Tabs.Screen name="SettingsTab" component={SettingsTab} options={{ title: t('tabs.settings'), icon: 'cog' }} />
     </Tabs.Navigator>
   );

@@ -17,13 +17,20 @@ export function getDayStart(instant, timeZone) {
 }
 
 /** Returns the range from the day of the instant `firstDay` to the day of the instant `lastDay`, both included. */
-export function createDayRange({ firstDay, lastDay }, timeZone) {
+function createDayRange({ firstDay, lastDay }, timeZone) {
   return createRange(getLocalDay(firstDay, timeZone), getLocalDay(lastDay, timeZone).plus({ days: 1 }));
 }
 
 /** Returns the last instant that is inside a range. */
 export function getLastInstant({ end }) {
   return new Date(Date.parse(end) - 1).toISOString();
+}
+
+/** Returns the first and the last day of a range as ISO dates. */
+export function getRangeDates(range, timeZone) {
+  return [range.start, getLastInstant(range)].map((instant) =>
+    DateTime.fromISO(instant, { zone: timeZone }).toISODate(),
+  );
 }
 
 export function validateCustomRange({ firstDay, lastDay }, timeZone) {

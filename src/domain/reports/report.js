@@ -60,7 +60,7 @@ function removeEmptyRows(rows, groupBy) {
 
 /**
  * Builds the model behind the screen, the CSV and the PDF.
- * - `groups`: `{ key, name, isArchived }` for each zone, crop or pump, or `{ key, period }` for each month or season
+ * - `groups`: `{ key, name, status }` for each zone, crop or pump, or `{ key, period }` for each month or season
  * - `current` and `previous`: `{ totalsByKey, totalsByZoneId }`, two Maps of totals with `areaHa`
  *
  * With `previous`, each row and the total also have `previous` figures and a `change`.
@@ -96,6 +96,18 @@ export function sortReport(report, { column, isDescending }) {
   }
 
   return { ...report, rows: [...report.rows].sort(compareRows) };
+}
+
+/** Orders rows for a chart: periods by date, names as in the table, and more than `barCount` names by volume (`isRanked`). */
+export function listChartRows(report, barCount) {
+  if (isPeriodGrouping(report.groupBy)) {
+    return { rows: sortReport(report, { column: 'name' }).rows, isRanked: false };
+  }
+  const isRanked = report.rows.length > barCount;
+  return {
+    rows: isRanked ? sortReport(report, { column: 'volumeM3', isDescending: true }).rows : report.rows,
+    isRanked,
+  };
 }
 
 /** Returns the Log filters that list exactly the events of `row`. */

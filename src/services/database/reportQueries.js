@@ -1,4 +1,6 @@
+import { sortByName } from '../../domain/names';
 import { buildPeriodJoin, buildWhereClause, EVENT_WATER_SOURCE_ID } from './eventConditions';
+import { parseRow } from './records';
 
 const TOTALS_COLUMNS = `
   count(*) AS eventCount,
@@ -58,10 +60,16 @@ export function sumEventsByPeriod(reader, { start, end, ...filters }, periods) {
   return sumEventsByExpression(reader, filters, 'period.key', buildPeriodJoin(periods));
 }
 
-/** Lists `{ key, name, isArchived }` for each row of `table`, "zone" or "pump", without reading boundaries. */
-export async function listRecordGroups(reader, table) {
-  const rows = await reader.getAll(`SELECT id, name, status FROM ${table}`);
-  return rows.map(({ id, name, status }) => ({ key: id, name, isArchived: status === 'archived' }));
+/** Lists `{ key, name, status }` for each row of `table`, "zone" or "pump", without reading boundaries. */
+export function listRecordGroups(reader, table) {
+  return reader.getAll(`SELECT id AS key, name, status FROM ${table}`);
+}
+
+export async function listZonesById(reader, zoneIds) {
+  const rows = await reader.getAll('SELECT * FROM zone WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(zoneIds),
+  ]);
+  return sortByName(rows.map((row) => parseRow('zone', row)));
 }
 
 /** Lists `{ key, name }` for each crop that events name, in the spelling of its latest event. No crop has a null name. */

@@ -4,7 +4,7 @@ import { buildPeriodJoin, EVENT_WATER_SOURCE_ID } from './eventConditions';
 import { listWaterSources } from './waterSourceRepository';
 
 /**
- * Lists `{ waterSource, usedM3, allocationM3, remainingM3, level }` for each water source in one season.
+ * Lists `{ waterSource, range, usedM3, allocationM3, remainingM3, level }` for each water source in one season.
  *
  * @param season `{ seasonStartYear, seasonStartMonth, timeZone }`
  * @param excludedEventId An event to leave out, because the caller adds its edited volume.
@@ -26,7 +26,11 @@ export async function listSeasonUsage(reader, season, excludedEventId = null) {
   const volumesById = new Map(rows.map((row) => [row.waterSourceId, row.volumeM3]));
   return waterSources.map((waterSource) => {
     const allocationM3 = findAllocationM3(waterSource.allocations, season.seasonStartYear);
-    return { waterSource, ...calculateUsage(volumesById.get(waterSource.id) ?? 0, allocationM3) };
+    return {
+      waterSource,
+      range: { start, end },
+      ...calculateUsage(volumesById.get(waterSource.id) ?? 0, allocationM3),
+    };
   });
 }
 

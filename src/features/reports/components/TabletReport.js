@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { Surface } from '../../../components/common/Surface';
+import { SPACE } from '../../../constants/metrics';
+import { ChartCard } from './ChartCard';
+import { FigureTable } from './FigureTable';
+import { GroupingChips } from './GroupingChips';
+import { ReportFilters } from './ReportFilters';
+import { ReportPlaceholder } from './ReportPlaceholder';
+import { ReportSummary } from './ReportSummary';
+import { TabletPage, useTabletContentWidth } from './TabletPage';
+
+const MIN_TWO_COLUMN_WIDTH = 1040;
+const CHART_WIDTH_FRACTION = 0.36;
+
+// The height of everything but the table's rows. Where there is more, as with many water sources, the page scrolls.
+const RESERVED_HEIGHTS = { twoColumns: 504, oneColumn: 940 };
+
+/** The table stands beside the chart, or above it where the two would not fit. */
+export function TabletReport({ query, report, exportAction, ...tableProps }) {
+  const contentWidth = useTabletContentWidth();
+  const hasTwoColumns = contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const chartWidth = hasTwoColumns ? Math.round(contentWidth * CHART_WIDTH_FRACTION) : contentWidth;
+  const tableCardWidth = hasTwoColumns ? contentWidth - chartWidth - SPACE.md : contentWidth;
+  const reservedHeight = hasTwoColumns ? RESERVED_HEIGHTS.twoColumns : RESERVED_HEIGHTS.oneColumn;
+
+  return (
+    <TabletPage filters={<ReportFilters />} exportAction={exportAction}>
+      <ReportSummary report={report} />
+      {report ? (
+        <View style={[styles.cards, hasTwoColumns && styles.columns]}>
+          <Surface style={[styles.tableCard, { width: tableCardWidth }]}>
+            <GroupingChips />
+            <FigureTable width={tableCardWidth - 2 * SPACE.lg} reservedHeight={reservedHeight} {...tableProps} />
+          </Surface>
+          <ChartCard report={report} width={chartWidth} plotHeight={hasTwoColumns ? 280 : 180} />
+        </View>
+      ) : (
+        <ReportPlaceholder query={query} />
+      )}
+    </TabletPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.md },
+  columns: { flexDirection: 'row' },
+  tableCard: { paddingVertical: SPACE.md },
+});

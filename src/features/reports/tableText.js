@@ -1,0 +1,88 @@
+// Turns a report or a statement into the text that the table, the cards and the PDF show:
+// `{ nameHeading, columns: [{ id, heading }], rows, total }`, where a row is `{ key, name, note, cells: [{ text, change }] }`.
+import { COLUMNS, getColumnHeading } from './columns';
+
+// One precision for all of a table's volumes keeps their digits aligned.
+function getVolumeDecimals({ rows, columns }) {
+  const volumeColumns = columns.filter((column) => COLUMNS[column].isVolume);
+  const volumes = rows.flatMap((row) => volumeColumns.map((column) => row[column] ?? 0));
+  const fractionalVolumes = volumes.filter((volume) => !Number.isInteger(volume));
+  if (fractionalVolumes.length === 0) {
+    return 0;
+  }
+  return fractionalVolumes.some((volume) => Math.abs(volume) < 10) ? 3 : 1;
+}
+
+/** Returns `{ text, change }` for one figure of a row. `change` is null unless the figure is compared. */
+export function formatCell(row, column, formatValue) {
+  const change = row.change?.[column] ?? null;
+  const sign = ['−', '±', '+'][Math.sign(change) + 1];
+  return { text: formatValue(row[column]), change: change === null ? null : sign + formatValue(Math.abs(change)) };
+}
+
+function formatTable(model, { nameHeading, getName, getNote }, { t, formatters }) {
+  const volumeDecimals = getVolumeDecimals(model);
+
+  function getValueFormatter(column) {
+    const { isMoney, decimals = volumeDecimals } = COLUMNS[column];
+    return isMoney ? formatters.formatMoneyNumber : (value) => formatters.formatFixed(value, decimals);
+  }
+
+  function formatRow(row, name) {
+    const cells = model.columns.map((column) => formatCell(row, column, getValueFormatter(column)));
+    return { key: row.key, name, note: getNote?.(row), cells };
+  }
+
+  return {
+    nameHeading,
+    columns: model.columns.map((id) => ({ id, heading: getColumnHeading(id, t, formatters.currencySymbol) })),
+    rows: model.rows.map((row) => formatRow(row, getName(row))),
+    total: formatRow(model.total, t('total')),
+  };
+}
+
+export function getRecordName({ name, status }, t) {
+  return status === 'archived' ? t('archivedName', { name }) : name;
+}
+
+export function getRowName(groupBy, row, { t, formatters }) {
+  if (row.period) {
+    return groupBy === 'month' ? formatters.formatMonth(row.period.start) : formatters.formatDateRange(row.period);
+  }
+  return row.name === null ? t(`unnamed.${groupBy}`) : getRecordName(row, t);
+}
+
+/** Says how many events a row's cost omits, now and a year earlier. The text is empty when it omits none. */
+export function getCostNote({ uncostedEventCount, previous }, t) {
+  const notes = [
+    uncostedEventCount > 0 && t('uncosted', { count: uncostedEventCount }),
+    previous?.uncostedEventCount > 0 && t('uncostedEarlier', { count: previous.uncostedEventCount }),
+  ];
+  return notes.filter(Boolean).join(' · ');
+}
+
+export function formatReportTable(report, context) {
+  const rowLabels = {
+    nameHeading: context.t(`groupings.${report.groupBy}`),
+    getName: (row) => getRowName(report.groupBy, row, context),
+    getNote: (row) => getCostNote(row, context.t),
+  };
+  return formatTable(report, rowLabels, context);
+}
+
+export function formatStatementTable(statement, context) {
+  const { formatDate, formatDateRange } = context.formatters;
+  const rowLabels = {
+    nameHeading: context.t(`statement.units.${statement.unit}`),
+    getName: ({ period }) => (statement.unit === 'day' ? formatDate(period.start) : formatDateRange(period)),
+  };
+  return formatTable(statement, rowLabels, context);
+}
+
+/** Returns a formatted row as one sentence for screen readers. */
+export function describeRow({ name, note, cells }, columns) {
+  const figures = cells.map(
+    ({ text, change }, index) => `${columns[index].heading} ${change ? `${text} (${change})` : text}`,
+  );
+  return [name, ...figures, note].filter(Boolean).join('; ');
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { SPACE } from '../../../constants/metrics';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useMegaliterFormatter } from '../hooks/useMegaliterFormatter';
+
+const TONES_BY_LEVEL = { normal: 'water', nearLimit: 'warning', exceeded: 'error' };
+
+/** Shows one entry of useSeasonUsage: the source's name, what is left, a bar, and what was used. */
+export function AllocationMeter({ usage: { waterSource, range, usedM3, allocationM3, remainingM3, level } }) {
+  const { t } = useTranslation('waterSources');
+  const { formatDate } = useFormatters();
+  const formatMegaliters = useMegaliterFormatter();
+  const tone = TONES_BY_LEVEL[level];
+  const hasAllocation = allocationM3 !== null;
+  const values = {
+    used: formatMegaliters(usedM3),
+    allocation: formatMegaliters(allocationM3),
+    volume: formatMegaliters(remainingM3),
+    date: formatDate(range.start),
+  };
+  const remainderKey = level === 'exceeded' ? 'usage.over' : 'usage.left';
+
+  return (
+    <View style={styles.meter}>
+      <View style={styles.header}>
+        <AppText variant="bodyStrong" style={styles.name}>
+          {waterSource.name}
+        </AppText>
+        {level !== 'normal' && <Icon name="alert-outline" color={tone} size={18} />}
+        <AppText variant="detail" color={level === 'normal' ? 'textMuted' : tone}>
+          {t(hasAllocation ? remainderKey : 'usage.noAllocation', values)}
+        </AppText>
+      </View>
+      {hasAllocation && (
+        <ProgressBar label={t('usage.progress')} fraction={usedM3 > 0 ? usedM3 / allocationM3 : 0} tone={tone} />
+      )}
+      <AppText variant="caption" color="textMuted">
+        {t(hasAllocation ? 'usage.used' : 'usage.usedWithoutAllocation', values)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: SPACE.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  name: { flex: 1 },
+});
