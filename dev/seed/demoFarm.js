@@ -12,7 +12,7 @@ export const FARM = {
 };
 
 export const WATER_SOURCE = { name: 'Burdekin River', licenseNumber: 'WL-604417' };
-export const ALLOCATION_M3 = 260_000;
+export const ALLOCATION_M3 = 190_000;
 
 export const WORKER_NAMES = ['Tom', 'Maria'];
 

@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../components/common/ActionButton';
+import { AppText } from '../../../components/common/AppText';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Page } from '../../../components/common/Page';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { ScrollContent } from '../../../components/common/ScrollContent';
-import { SectionHeading } from '../../../components/common/SectionHeading';
 import { SplitView } from '../../../components/common/SplitView';
+import { SPACE } from '../../../constants/metrics';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSeasonTotalsByPump } from '../../reports/hooks/useSeasonTotals';
 import { PumpDetail } from '../components/PumpDetail';
@@ -51,19 +54,27 @@ function PumpsContent({ navigation, pumps, season }) {
   }
 
   const pump = pumps.find(({ id }) => id === selectedPumpId) ?? pumps[0];
-  const editAction = {
-    icon: 'pencil-outline',
-    label: t('edit'),
-    onPress: () => navigation.navigate('PumpEditor', { pumpId: pump.id }),
-  };
+  const heading = (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="figure" style={styles.name}>
+        {pump.name}
+      </AppText>
+      <ActionButton
+        variant="outline"
+        icon="pencil-outline"
+        label={t('edit')}
+        onPress={() => navigation.navigate('PumpEditor', { pumpId: pump.id })}
+      />
+    </View>
+  );
   return (
     <SplitView panel={<PumpList {...listProps} selectedPumpId={pump.id} onPumpPress={setSelectedPumpId} />}>
-      <PumpDetail
-        key={pump.id}
-        pump={pump}
-        season={season}
-        heading={<SectionHeading title={pump.name} action={editAction} />}
-      />
+      <PumpDetail key={pump.id} pump={pump} season={season} heading={heading} />
     </SplitView>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  name: { flex: 1 },
+});

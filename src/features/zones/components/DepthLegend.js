@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Surface } from '../../../components/common/Surface';
-import { ELEVATION, SIZE, SPACE } from '../../../constants/metrics';
+import { SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { DEPTH_COLORS } from '../depthColors';
 
-export function DepthLegend({ depthMap: { range, scale } }) {
+export function DepthLegend({ depthMap: { range, scale }, style }) {
   const { t } = useTranslation('zones');
   const { formatDateRange, formatNumber } = useFormatters();
   const getLabel = (depthClass) =>
     depthClass === 0 ? t('depthMap.none') : `≤ ${formatNumber(depthClass * scale.stepMm)}`;
 
   return (
-    <Surface accessible style={styles.legend}>
+    <Surface accessible style={[styles.legend, style]}>
       <View style={styles.heading}>
         <AppText variant="captionStrong">{t('depthMap.title')}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -36,14 +36,7 @@ export function DepthLegend({ depthMap: { range, scale } }) {
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    width: '100%',
-    maxWidth: SIZE.maxTabBarWidth,
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    ...ELEVATION.floating,
-  },
+  legend: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
   classes: { flexDirection: 'row', gap: 2 },
   depthClass: { flex: 1, gap: 2 },

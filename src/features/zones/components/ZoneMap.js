@@ -9,12 +9,13 @@ import { SyncPill } from '../../sync/components/SyncPill';
 import { DepthLegend } from './DepthLegend';
 
 /** A FarmMap with the sync status, the depth switch and its legend. Other views hide its bottom `coveredHeight`. */
-export function ZoneMap({ depthMap, coveredHeight, onToggleDepth, ...mapProps }) {
+export function ZoneMap({ depthMap, hasLegend, coveredHeight, onToggleDepth, ...mapProps }) {
   const { t } = useTranslation('zones');
   const { insets } = useLayout();
   const [legendHeight, setLegendHeight] = useState(0);
+  const isLegendVisible = hasLegend && depthMap !== null;
   const toolbarTop = insets.top + SPACE.lg;
-  const padding = { top: toolbarTop + SIZE.touchTarget, bottom: coveredHeight + (depthMap ? legendHeight : 0) };
+  const padding = { top: toolbarTop + SIZE.touchTarget, bottom: coveredHeight + (isLegendVisible ? legendHeight : 0) };
 
   return (
     <View style={styles.container}>
@@ -35,12 +36,12 @@ export function ZoneMap({ depthMap, coveredHeight, onToggleDepth, ...mapProps })
           />
         )}
       </View>
-      {depthMap && (
+      {isLegendVisible && (
         <View
           onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
-          style={[styles.legend, { bottom: coveredHeight }]}
+          style={[styles.legendRow, { bottom: coveredHeight }]}
         >
-          <DepthLegend depthMap={depthMap} />
+          <DepthLegend depthMap={depthMap} style={styles.legend} />
         </View>
       )}
     </View>
@@ -59,7 +60,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   syncStatus: { flexShrink: 1 },
-  legend: {
+  legend: { width: '100%', maxWidth: SIZE.maxSheetWidth, ...ELEVATION.floating },
+  legendRow: {
     position: 'absolute',
     left: SPACE.lg,
     right: SPACE.lg,

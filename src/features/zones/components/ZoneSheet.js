@@ -7,6 +7,7 @@ import { PALETTE } from '../../../constants/palette';
 import { useLayout } from '../../../hooks/useLayout';
 import { useSheetDrag } from '../hooks/useSheetDrag';
 import { useSheetOffsets } from '../hooks/useSheetOffsets';
+import { DepthLegend } from './DepthLegend';
 import { NoZones } from './NoZones';
 import { ZoneList } from './ZoneList';
 import { ZoneSheetHeader } from './ZoneSheetHeader';
@@ -17,10 +18,17 @@ export function ZoneSheet({ position, onChangePosition, search, onChangeSearch, 
   const { bottomInset } = useLayout();
   const { screenHeight, offsetsByPosition } = useSheetOffsets();
   const { gesture, translateY, isSettled } = useSheetDrag({ offsetsByPosition, position, onChangePosition });
-  const { zones } = listProps;
+  const { zones, depthMap } = listProps;
   const isRaised = position === 'raised';
   // At rest the sheet ends where the screen does, so that the end of the list can scroll into view.
   const height = isSettled ? screenHeight - offsetsByPosition[position] : screenHeight;
+
+  function togglePosition() {
+    // The release that ends a drag can also count as a press.
+    if (isSettled) {
+      onChangePosition(position === 'half' ? 'raised' : 'half');
+    }
+  }
 
   return (
     <Animated.View style={[styles.sheet, { height, transform: [{ translateY }] }]}>
@@ -30,18 +38,19 @@ export function ZoneSheet({ position, onChangePosition, search, onChangeSearch, 
           <ZoneSheetHeader
             zones={zones}
             isRaised={isRaised}
-            onToggle={() => onChangePosition(position === 'half' ? 'raised' : 'half')}
+            onToggle={togglePosition}
             onNewZone={onNewZone}
             onOpenMenu={onOpenMenu}
           />
         </View>
       </GestureDetector>
+      {position === 'half' && depthMap && <DepthLegend depthMap={depthMap} style={styles.aboveList} />}
       {isRaised && zones.length > 0 && (
         <SearchField
           label={t('list.search', { count: zones.length })}
           value={search}
           onChangeText={onChangeSearch}
-          style={styles.search}
+          style={styles.aboveList}
         />
       )}
       {zones.length === 0 ? (
@@ -74,5 +83,5 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.textMuted,
     opacity: 0.5,
   },
-  search: { marginHorizontal: SPACE.lg, marginTop: SPACE.xs, marginBottom: SPACE.sm },
+  aboveList: { marginHorizontal: SPACE.lg, marginTop: SPACE.xs, marginBottom: SPACE.sm },
 });

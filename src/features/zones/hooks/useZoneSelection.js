@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useLayout } from '../../../hooks/useLayout';
 
@@ -9,26 +8,23 @@ import { useLayout } from '../../../hooks/useLayout';
  */
 export function useZoneSelection(mapRef, zones) {
   const navigation = useNavigation();
+  const { params: selection = {} } = useRoute();
   const { isTablet } = useLayout();
-  const [selection, setSelection] = useState(null);
-  const selectedZone = isTablet ? zones.find((zone) => zone.id === selection?.zoneId) : undefined;
-  if (selection && !selectedZone) {
-    setSelection(null);
-  }
+  const selectedZone = isTablet ? zones.find((zone) => zone.id === selection.zoneId) : undefined;
 
   function openZone(zone, { isCameraFitted }) {
     if (!isTablet) {
       navigation.navigate('ZoneDetail', { zoneId: zone.id });
       return;
     }
-    setSelection({ zoneId: zone.id, isCameraFitted });
+    navigation.setParams({ zoneId: zone.id, isCameraFitted });
     if (isCameraFitted) {
       mapRef.current.fitToZones([zone]);
     }
   }
 
   function closeZone() {
-    setSelection(null);
+    navigation.setParams({ zoneId: null });
     if (selection.isCameraFitted) {
       mapRef.current.fitToZones(zones);
     }

@@ -10,7 +10,7 @@ import { ZoneDetail } from '../components/ZoneDetail';
 import { ZoneMap } from '../components/ZoneMap';
 import { ZonePanel } from '../components/ZonePanel';
 import { ZoneSheet } from '../components/ZoneSheet';
-import { useFitToAddedZones } from '../hooks/useFitToAddedZones';
+import { useFarmRefit } from '../hooks/useFarmRefit';
 import { useSheetOffsets } from '../hooks/useSheetOffsets';
 import { useZoneColors } from '../hooks/useZoneColors';
 import { useActiveZones } from '../hooks/useZones';
@@ -35,7 +35,7 @@ function ZonesOverview({ zones }) {
   const { depthMap, getZoneFill } = useZoneColors(zones, isDepthVisible && zones.length > 0);
   const { selectedZone, openZone, closeZone } = useZoneSelection(mapRef, zones);
   const openMenu = useZonesMenu({ onGoToCoordinates: () => setIsCoordinatesSheetVisible(true) });
-  useFitToAddedZones(mapRef, zones);
+  useFarmRefit(mapRef, zones);
   useBackButton(!isTablet && sheetPosition === 'raised', () => setSheetPosition('half'));
 
   function showCoordinate(coordinate) {
@@ -73,6 +73,7 @@ function ZonesOverview({ zones }) {
         selectedZoneId={selectedZone?.id}
         getZoneFill={getZoneFill}
         depthMap={depthMap}
+        hasLegend={isTablet || sheetPosition === 'lowered'}
         coveredHeight={isTablet ? bottomInset : sheetHeight}
         onZonePress={(zone) => openZone(zone, { isCameraFitted: false })}
         onToggleDepth={() => setIsDepthVisible(!isDepthVisible)}
