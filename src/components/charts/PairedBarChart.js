@@ -8,6 +8,7 @@ import { SERIES_COLORS } from './ChartLegend';
 
 const AXIS_CHARACTER_WIDTH = 7.5;
 const MAX_BAR_WIDTH = 48;
+const LABEL_PADDING = 2;
 const BAR_FRACTION = 0.68;
 
 /** Returns the width that the value axis needs for `tickLabels`. */
@@ -32,23 +33,26 @@ export function PairedBarChart({ groups, slotCount, axis, width, height }) {
       spacing: index === seriesCount - 1 ? gapWidth : 0,
     })),
   );
+  // The library pads two nested views by `initialSpacing`, so an empty bar makes the first gap instead.
+  const spacer = { value: 0, barWidth: gapWidth / 2, spacing: 0, frontColor: 'transparent' };
 
   return (
-    <View aria-hidden style={{ width }}>
+    <View aria-hidden style={{ width, marginTop: SPACE.sm }}>
       <BarChart
-        data={bars}
+        data={[spacer, ...bars]}
         width={plotWidth}
         height={height}
         barWidth={barWidth}
         barBorderTopLeftRadius={SPACE.xs}
         barBorderTopRightRadius={SPACE.xs}
-        initialSpacing={gapWidth / 2}
+        initialSpacing={0}
         endSpacing={0}
         maxValue={axis.maxValue}
         noOfSections={axis.tickLabels.length - 1}
         yAxisLabelTexts={axis.tickLabels}
         yAxisLabelWidth={axis.width}
         yAxisTextStyle={styles.tickLabel}
+        yAxisLabelContainerStyle={styles.tick}
         yAxisThickness={0}
         xAxisColor={PALETTE.disabled}
         xAxisLabelsHeight={0}
@@ -65,7 +69,7 @@ export function PairedBarChart({ groups, slotCount, axis, width, height }) {
             color="textMuted"
             align="center"
             numberOfLines={2}
-            style={{ width: slotWidth }}
+            style={{ width: slotWidth, paddingHorizontal: slotWidth > MAX_BAR_WIDTH ? LABEL_PADDING : 0 }}
           >
             {label}
           </AppText>
@@ -76,6 +80,7 @@ export function PairedBarChart({ groups, slotCount, axis, width, height }) {
 }
 
 const styles = StyleSheet.create({
-  tickLabel: { ...TEXT_STYLES.caption, alignSelf: 'flex-end', paddingRight: 6, color: PALETTE.textMuted },
+  tick: { justifyContent: 'flex-end' },
+  tickLabel: { ...TEXT_STYLES.caption, paddingRight: 6, color: PALETTE.textMuted },
   labels: { flexDirection: 'row', minHeight: TEXT_STYLES.caption.lineHeight * 2, marginTop: SPACE.xs },
 });

@@ -14,7 +14,11 @@ export function listSummaryFigures({ total, landWatered }, { t, formatters }) {
       note: t('summary.landWateredNote', { depth: formatDepth(landWatered.depthMm) }),
     },
   ];
-  return figures.filter(Boolean).map((figure) => ({ ...figure, label: t(`summary.${figure.id}`) }));
+  return figures.filter(Boolean).map((figure) => ({
+    ...figure,
+    label: t(`summary.${figure.id}`),
+    change: figure.change && figure.unit ? `${figure.change} ${figure.unit}` : figure.change,
+  }));
 }
 
 /** Lists the sentences that say how a statement was counted, for the screen and the CSV. */

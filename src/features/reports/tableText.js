@@ -78,11 +78,3 @@ export function formatStatementTable(statement, context) {
   };
   return formatTable(statement, rowLabels, context);
 }
-
-/** Returns a formatted row as one sentence for screen readers. */
-export function describeRow({ name, note, cells }, columns) {
-  const figures = cells.map(
-    ({ text, change }, index) => `${columns[index].heading} ${change ? `${text} (${change})` : text}`,
-  );
-  return [name, ...figures, note].filter(Boolean).join('; ');
-}

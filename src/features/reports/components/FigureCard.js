@@ -3,15 +3,18 @@ import { AppText } from '../../../components/common/AppText';
 import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
-import { describeRow } from '../tableText';
+
+const FIGURE_LINE_COUNT = 2;
 
 /** One row of a table from tableText.js, as a phone shows it: the name and volume above every other figure. */
 export function FigureCard({ row, columns, isTotal = false, onPress }) {
   const figures = columns.map((column, index) => ({ ...column, ...row.cells[index] }));
   const volume = figures.find(({ id }) => id === 'volumeM3');
+  const otherFigures = figures.filter((figure) => figure !== volume);
+  const minWidth = `${Math.floor(100 / Math.ceil(otherFigures.length / FIGURE_LINE_COUNT))}%`;
   const containerProps = onPress ? { onPress: () => onPress(row.key) } : { accessible: true, role: 'group' };
   return (
-    <Surface aria-label={describeRow(row, columns)} style={[styles.card, isTotal && styles.total]} {...containerProps}>
+    <Surface style={[styles.card, isTotal && styles.total]} {...containerProps}>
       <View style={styles.header}>
         <AppText variant="bodyStrong" style={styles.name}>
           {row.name}
@@ -26,21 +29,19 @@ export function FigureCard({ row, columns, isTotal = false, onPress }) {
         </View>
       </View>
       <View style={styles.figures}>
-        {figures
-          .filter((figure) => figure !== volume)
-          .map(({ id, heading, text, change }) => (
-            <View key={id} style={styles.figure}>
+        {otherFigures.map(({ id, heading, text, change }) => (
+          <View key={id} style={[styles.figure, { minWidth }]}>
+            <AppText variant="caption" color="textMuted">
+              {heading}
+            </AppText>
+            <AppText variant="detailStrong">{text}</AppText>
+            {Boolean(change) && (
               <AppText variant="caption" color="textMuted">
-                {heading}
+                {change}
               </AppText>
-              <AppText variant="detailStrong">{text}</AppText>
-              {Boolean(change) && (
-                <AppText variant="caption" color="textMuted">
-                  {change}
-                </AppText>
-              )}
-            </View>
-          ))}
+            )}
+          </View>
+        ))}
       </View>
       {Boolean(row.note) && (
         <AppText variant="caption" color="warning">
@@ -54,8 +55,8 @@ export function FigureCard({ row, columns, isTotal = false, onPress }) {
 const styles = StyleSheet.create({
   card: { marginTop: SPACE.sm, paddingVertical: SPACE.md, gap: SPACE.sm },
   total: { backgroundColor: PALETTE.greenTint },
-  header: { flexDirection: 'row', gap: SPACE.md },
-  name: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md },
+  name: { flexShrink: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginRight: -SPACE.sm },
-  figure: { minWidth: '33.3%', paddingRight: SPACE.sm },
+  figure: { paddingRight: SPACE.sm },
 });

@@ -30,17 +30,23 @@ function Heading({ column, heading, align, sort, onSort, style }) {
   );
 }
 
-export function FigureTableHeader({ table, columnWidths, ...sortProps }) {
+export function FigureTableHeader({ table, layout, ...sortProps }) {
   return (
     <View style={tableStyles.row}>
-      <Heading column="name" heading={table.nameHeading} align="left" style={tableStyles.nameCell} {...sortProps} />
+      <Heading
+        column="name"
+        heading={table.nameHeading}
+        align="left"
+        style={[tableStyles.nameCell, { width: layout.nameWidth }]}
+        {...sortProps}
+      />
       {table.columns.map(({ id, heading }, index) => (
         <Heading
           key={id}
           column={id}
           heading={heading}
           align="right"
-          style={[tableStyles.figureCell, { width: columnWidths[index] }]}
+          style={[tableStyles.figureCell, { width: layout.columnWidths[index] }]}
           {...sortProps}
         />
       ))}

@@ -4,18 +4,14 @@ import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
 import { SIZE, SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
-import { describeRow } from '../tableText';
+import { ROW_PADDING } from '../tableLayout';
 
-export const FigureTableRow = memo(function FigureTableRow({ row, columns, columnWidths, isTotal = false, onPress }) {
+export const FigureTableRow = memo(function FigureTableRow({ row, columns, layout, isTotal = false, onPress }) {
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { onPress: () => onPress(row.key) } : { accessible: true, role: 'group' };
   return (
-    <Container
-      aria-label={describeRow(row, columns)}
-      style={[tableStyles.row, isTotal && styles.total]}
-      {...containerProps}
-    >
-      <View style={[tableStyles.nameCell, styles.cell]}>
+    <Container style={[tableStyles.row, isTotal && styles.total]} {...containerProps}>
+      <View style={[tableStyles.nameCell, styles.cell, { width: layout.nameWidth }]}>
         <AppText variant="label">{row.name}</AppText>
         {Boolean(row.note) && (
           <AppText variant="caption" color="warning">
@@ -24,8 +20,16 @@ export const FigureTableRow = memo(function FigureTableRow({ row, columns, colum
         )}
       </View>
       {row.cells.map(({ text, change }, index) => (
-        <View key={columns[index].id} style={[tableStyles.figureCell, styles.cell, { width: columnWidths[index] }]}>
-          <AppText isNumeric variant={isTotal ? 'label' : 'detail'} align="right">
+        <View
+          key={columns[index].id}
+          style={[tableStyles.figureCell, styles.cell, { width: layout.columnWidths[index] }]}
+        >
+          <AppText
+            aria-label={`${columns[index].heading} ${text}`}
+            isNumeric
+            variant={isTotal ? 'label' : 'detail'}
+            align="right"
+          >
             {text}
           </AppText>
           {Boolean(change) && (
@@ -45,11 +49,11 @@ export const tableStyles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: ROW_PADDING,
     borderBottomWidth: 1,
     borderBottomColor: PALETTE.divider,
   },
-  nameCell: { width: 116, flexGrow: 3 },
+  nameCell: { flexGrow: 6 },
   figureCell: { flexGrow: 1 },
 });
 

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/common/ActionButton';
+import { ChipRow } from '../../../components/common/Chip';
 import { SPACE } from '../../../constants/metrics';
 import { useDialog } from '../../../hooks/useDialog';
 import { useLayout } from '../../../hooks/useLayout';
 import { ChartCard } from './ChartCard';
+import { CompareChip } from './CompareChip';
 import { FigureCardList } from './FigureCardList';
 import { GroupingChips } from './GroupingChips';
 import { ReportFilters } from './ReportFilters';
@@ -36,7 +38,6 @@ function SortButton({ table, sort, onSort }) {
       label={t('sort.by', { heading })}
       aria-label={t(sort.isDescending ? 'sort.descending' : 'sort.ascending', { heading })}
       onPress={chooseColumn}
-      style={styles.sortButton}
     />
   );
 }
@@ -51,7 +52,10 @@ export function PhoneReport({ query, report, table, onPressRow, ...sortProps }) 
         <>
           <GroupingChips />
           <ChartCard report={report} width={width - insets.left - insets.right - 2 * SPACE.lg} plotHeight={150} />
-          <SortButton table={table} {...sortProps} />
+          <ChipRow style={styles.tableControls}>
+            <CompareChip />
+            <SortButton table={table} {...sortProps} />
+          </ChipRow>
         </>
       ) : (
         <ReportPlaceholder query={query} />
@@ -61,5 +65,5 @@ export function PhoneReport({ query, report, table, onPressRow, ...sortProps }) 
 }
 
 const styles = StyleSheet.create({
-  sortButton: { alignSelf: 'flex-end', marginTop: -SPACE.sm, marginBottom: -SPACE.xs },
+  tableControls: { justifyContent: 'space-between', marginBottom: SPACE.xs },
 });

@@ -1,53 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Chip, ChipRow } from '../../../components/common/Chip';
+import { ChipRow } from '../../../components/common/Chip';
 import { FilterChip } from '../../../components/common/FilterChip';
 import { SPACE } from '../../../constants/metrics';
 import { useLayout } from '../../../hooks/useLayout';
 import { useFilterOptions } from '../hooks/useFilterOptions';
-import { comparisonToggled, filtersChanged, rangeSelected, selectReportOptions } from '../slice/reportSlice';
+import { filtersChanged, rangeSelected, selectReportOptions } from '../slice/reportSlice';
+import { CompareChip } from './CompareChip';
 import { RangeChip } from './RangeChip';
 
 export function ReportFilters() {
   const { t } = useTranslation('reports');
   const { isTablet } = useLayout();
   const dispatch = useDispatch();
-  const { rangeSelection, filters, isCompared } = useSelector(selectReportOptions);
+  const { rangeSelection, filters } = useSelector(selectReportOptions);
   const filterOptions = useFilterOptions();
 
   const rangeChip = (
     <RangeChip selection={rangeSelection} onChange={(selection) => dispatch(rangeSelected(selection))} />
   );
-  const otherChips = (
-    <>
-      {Object.entries(filterOptions).map(([name, options]) => (
-        <FilterChip
-          key={name}
-          title={t(`filters.${name}.title`)}
-          allLabel={t(`filters.${name}.all`)}
-          options={options}
-          values={filters[name]}
-          onChange={(values) => dispatch(filtersChanged({ [name]: values }))}
-        />
-      ))}
-      <Chip
-        isRaised
-        role="checkbox"
-        icon={isCompared ? 'check' : 'compare-horizontal'}
-        label={t('compare.label')}
-        accessibilityHint={t('compare.hint')}
-        isSelected={isCompared}
-        onPress={() => dispatch(comparisonToggled())}
-      />
-    </>
-  );
+  const filterChips = Object.entries(filterOptions).map(([name, options]) => (
+    <FilterChip
+      key={name}
+      title={t(`filters.${name}.title`)}
+      allLabel={t(`filters.${name}.all`)}
+      options={options}
+      values={filters[name]}
+      onChange={(values) => dispatch(filtersChanged({ [name]: values }))}
+    />
+  ));
 
   if (isTablet) {
     return (
       <ChipRow style={styles.tabletRow}>
         {rangeChip}
-        {otherChips}
+        {filterChips}
+        <CompareChip />
       </ChipRow>
     );
   }
@@ -60,7 +49,7 @@ export function ReportFilters() {
         style={styles.scroller}
         contentContainerStyle={styles.scrollerContent}
       >
-        {otherChips}
+        {filterChips}
       </ScrollView>
     </View>
   );

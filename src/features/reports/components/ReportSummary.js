@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconTile } from '../../../components/common/IconTile';
@@ -15,26 +16,24 @@ const ICONS_BY_FIGURE = {
   landWatered: { name: 'vector-union', tone: 'green' },
 };
 
-function SummaryTile({ figure, changeText, isTablet }) {
+function SummaryFigure({ figure: { id, label, text, unit, change, note }, variant }) {
+  const { t } = useTranslation('reports');
   return (
-    <Surface accessible style={isTablet ? styles.tabletTile : styles.phoneTile}>
-      {isTablet && <IconTile {...ICONS_BY_FIGURE[figure.id]} />}
-      <View style={styles.text}>
-        <AppText variant={isTablet ? 'figure' : 'title'}>
-          {figure.text}
-          {Boolean(figure.unit) && <AppText variant="detail" color="textMuted">{` ${figure.unit}`}</AppText>}
+    <View accessible style={styles.figure}>
+      <AppText variant={variant}>
+        {text}
+        {Boolean(unit) && <AppText variant="detail" color="textMuted">{` ${unit}`}</AppText>}
+      </AppText>
+      <AppText variant="detail" color="textMuted">
+        {label}
+      </AppText>
+      {Boolean(change) && <AppText variant="captionStrong">{t('summary.change', { change })}</AppText>}
+      {Boolean(note) && (
+        <AppText variant="caption" color={id === 'cost' ? 'warning' : 'textMuted'}>
+          {note}
         </AppText>
-        <AppText variant={isTablet ? 'detail' : 'caption'} color="textMuted">
-          {figure.label}
-        </AppText>
-        {Boolean(figure.change) && <AppText variant="captionStrong">{changeText}</AppText>}
-        {Boolean(figure.note) && (
-          <AppText variant="caption" color={figure.id === 'cost' ? 'warning' : 'textMuted'}>
-            {figure.note}
-          </AppText>
-        )}
-      </View>
-    </Surface>
+      )}
+    </View>
   );
 }
 
@@ -44,32 +43,37 @@ export function ReportSummary({ report }) {
   const { isTablet } = useLayout();
   const figures = report ? listSummaryFigures(report, context) : [];
   return (
-    <View style={[styles.row, { gap: isTablet ? SPACE.md : SPACE.sm }]}>
-      {figures.map((figure) => (
-        <SummaryTile
-          key={figure.id}
-          figure={figure}
-          changeText={context.t('summary.change', { change: figure.change })}
-          isTablet={isTablet}
-        />
-      ))}
+    <View style={styles.row}>
+      {isTablet &&
+        figures.map((figure) => (
+          <Surface key={figure.id} style={styles.tile}>
+            <IconTile {...ICONS_BY_FIGURE[figure.id]} />
+            <SummaryFigure figure={figure} variant="figure" />
+          </Surface>
+        ))}
+      {!isTablet && report && (
+        <Surface style={[styles.row, styles.phoneCard]}>
+          {figures.map((figure) => (
+            <SummaryFigure key={figure.id} figure={figure} variant="title" />
+          ))}
+        </Surface>
+      )}
       <AllocationCards style={styles.allocation} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
-  tabletTile: {
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  tile: {
     flexGrow: 1,
-    minWidth: 220,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     paddingVertical: SPACE.md,
   },
-  phoneTile: { flexGrow: 1, maxWidth: '100%', padding: SPACE.md },
-  text: { flexShrink: 1 },
+  phoneCard: { width: '100%', paddingVertical: SPACE.md, columnGap: SPACE.sm },
+  figure: { flexGrow: 1, flexShrink: 1 },
   allocation: { flexGrow: 1, flexBasis: 260 },
 });

@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
 import { ChartCard } from './ChartCard';
@@ -17,6 +19,7 @@ const RESERVED_HEIGHTS = { twoColumns: 504, oneColumn: 940 };
 
 /** The table stands beside the chart, or above it where the two would not fit. */
 export function TabletReport({ query, report, exportAction, ...tableProps }) {
+  const { t } = useTranslation('reports');
   const contentWidth = useTabletContentWidth();
   const hasTwoColumns = contentWidth >= MIN_TWO_COLUMN_WIDTH;
   const chartWidth = hasTwoColumns ? Math.round(contentWidth * CHART_WIDTH_FRACTION) : contentWidth;
@@ -29,10 +32,15 @@ export function TabletReport({ query, report, exportAction, ...tableProps }) {
       {report ? (
         <View style={[styles.cards, hasTwoColumns && styles.columns]}>
           <Surface style={[styles.tableCard, { width: tableCardWidth }]}>
-            <GroupingChips />
+            <View style={styles.tableHeader}>
+              <GroupingChips />
+              <AppText variant="detail" color="textMuted">
+                {t(`rowCount.${report.groupBy}`, { count: report.rows.length })}
+              </AppText>
+            </View>
             <FigureTable width={tableCardWidth - 2 * SPACE.lg} reservedHeight={reservedHeight} {...tableProps} />
           </Surface>
-          <ChartCard report={report} width={chartWidth} plotHeight={hasTwoColumns ? 280 : 180} />
+          <ChartCard report={report} width={chartWidth} plotHeight={hasTwoColumns ? 272 : 180} />
         </View>
       ) : (
         <ReportPlaceholder query={query} />
@@ -44,5 +52,6 @@ export function TabletReport({ query, report, exportAction, ...tableProps }) {
 const styles = StyleSheet.create({
   cards: { gap: SPACE.md },
   columns: { flexDirection: 'row' },
+  tableHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   tableCard: { paddingVertical: SPACE.md },
 });

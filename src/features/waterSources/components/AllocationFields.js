@@ -54,6 +54,7 @@ export function AllocationFields({ form }) {
           unit="ML"
           inputMode="decimal"
           value={volumeMl}
+          placeholder={allocations.slice(0, index).findLast((earlier) => earlier.volumeMl !== '')?.volumeMl}
           error={form.submitCount > 0 ? form.errors[getAllocationErrorKey(seasonStartYear)] : undefined}
           onChangeText={(text) => form.setFieldValue(`allocations.${index}.volumeMl`, text)}
         />

@@ -47,6 +47,6 @@ export function AllocationMeter({ usage: { waterSource, range, usedM3, allocatio
 
 const styles = StyleSheet.create({
   meter: { gap: SPACE.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  name: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });
