@@ -6,9 +6,22 @@ from rest_framework import serializers
 # JavaScript's Number.MAX_SAFE_INTEGER: the app cannot hold a larger number exactly.
 MAX_SAFE_INTEGER = 2**53 - 1
 
+INVALID_INSTANT_MESSAGE = "Must be an ISO 8601 date-time with a UTC offset."
+
 
 def truncate_to_milliseconds(instant: datetime) -> datetime:
     return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
+
+
+def parse_instant(text: str) -> datetime:
+    """Return an ISO 8601 date-time in UTC and in whole milliseconds, or raise ValueError."""
+    instant = datetime.fromisoformat(text)
+    if instant.tzinfo is None:
+        raise ValueError("text has no UTC offset.")
+    try:
+        return truncate_to_milliseconds(instant.astimezone(UTC))
+    except OverflowError as error:
+        raise ValueError("text is outside the years 1 to 9999 in UTC.") from error
 
 
 def format_instant(instant: datetime) -> str:
@@ -17,17 +30,12 @@ def format_instant(instant: datetime) -> str:
 
 
 class InstantField(serializers.DateTimeField):
-    """An ISO 8601 date-time with an offset, kept in UTC and in whole milliseconds."""
-
-    default_error_messages = {"invalid": "Must be an ISO 8601 date-time with a UTC offset."}
+    default_error_messages = {"invalid": INVALID_INSTANT_MESSAGE}
 
     def to_internal_value(self, value: Any) -> datetime:
         try:
-            instant = datetime.fromisoformat(value)
-            if instant.tzinfo is None:
-                self.fail("invalid")
-            return truncate_to_milliseconds(instant.astimezone(UTC))
-        except (TypeError, ValueError, OverflowError):
+            return parse_instant(value)
+        except (TypeError, ValueError):
             self.fail("invalid")
 
     def to_representation(self, value: datetime) -> str:
