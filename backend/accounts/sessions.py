@@ -21,12 +21,10 @@ class Session:
 
 
 def create_session(*, user: User) -> Session:
+    farm_id = get_farm_id(owner=user)
     token = RefreshToken.for_user(user)
     return Session(
-        access_token=str(token.access_token),
-        refresh_token=str(token),
-        user=user,
-        farm_id=get_farm_id(owner=user),
+        access_token=str(token.access_token), refresh_token=str(token), user=user, farm_id=farm_id
     )
 
 

@@ -1,0 +1,95 @@
+from unittest.mock import patch
+
+import pytest
+from kombu.exceptions import OperationalError
+from PIL import ExifTags, Image
+
+from photos.tasks import create_thumbnail
+from testing.assertions import assert_error
+from testing.images import build_image, open_image
+from testing.records import create_id
+
+
+def upload_and_download(device, content):
+    photo_id = create_id()
+    assert device.upload_photo(photo_id, content).status_code == 204
+    return device.client.get(f"/photos/{photo_id}")
+
+
+@pytest.mark.parametrize(
+    ("image_format", "mode"), [("JPEG", "CMYK"), ("PNG", "RGBA"), ("PNG", "P"), ("WEBP", "RGB")]
+)
+def test_stores_image_as_jpeg(device, image_format, mode):
+    response = upload_and_download(device, build_image(image_format=image_format, mode=mode))
+
+    assert open_image(response).format == "JPEG"
+
+
+def test_strips_metadata(device):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSMapDatum: "private"}
+    content = build_image(exif=exif, comment="private", xmp=b"private", icc_profile=b"private")
+    assert content.count(b"private") == 4
+
+    assert b"private" not in upload_and_download(device, content).content
+
+
+def test_applies_exif_orientation(device):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    response = upload_and_download(device, build_image((64, 48), exif=exif))
+
+    assert open_image(response).size == (48, 64)
+
+
+def test_limits_longest_side(device):
+    assert open_image(upload_and_download(device, build_image((8192, 64)))).size == (4096, 32)
+
+
+def test_repeated_upload_stores_no_second_copy(device, photo_id, media_root):
+    stored_paths = set(media_root.rglob("*.jpg"))
+
+    response = device.upload_photo(photo_id, build_image())
+
+    assert response.status_code == 204
+    assert set(media_root.rglob("*.jpg")) == stored_paths
+
+
+def test_succeeds_when_broker_is_unreachable(device):
+    with patch.object(create_thumbnail, "delay", side_effect=OperationalError):
+        assert upload_and_download(device, build_image()).status_code == 200
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<svg/>", build_image((640, 480))[:2000], build_image(image_format="TIFF")],
+    ids=["empty", "text", "truncated", "unsupported format"],
+)
+def test_rejects_invalid_image(device, content):
+    assert_error(device.upload_photo(create_id(), content), 400, "invalid_image")
+
+
+def test_rejects_more_than_50_megapixels(device):
+    content = build_image((10_000, 5001), image_format="PNG", mode="1")
+
+    assert_error(device.upload_photo(create_id(), content), 400, "too_many_pixels")
+
+
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 204), (1, 413)])
+def test_limits_body_to_10_megabytes(device, excess_bytes, expected_status):
+    content = build_image().ljust(10 * 1024 * 1024 + excess_bytes)
+
+    assert device.upload_photo(create_id(), content).status_code == expected_status
+
+
+def test_requires_access_token(client):
+    response = client.put(f"/photos/{create_id()}", build_image(), content_type="image/jpeg")
+
+    assert_error(response, 401, "not_authenticated")
+
+
+def test_other_account_cannot_replace_photo(device, other_account, photo_id):
+    other_account.upload_photo(photo_id, build_image((10, 10)))
+
+    assert open_image(device.client.get(f"/photos/{photo_id}")).size == (960, 720)

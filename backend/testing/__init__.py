@@ -1,0 +1,1 @@
+"""Support code that the tests, the production check and the benchmarks share."""
