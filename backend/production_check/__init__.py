@@ -1,0 +1,1 @@
+"""Tests of a deployment with production settings. Run with `pytest production_check`."""
