@@ -2,7 +2,7 @@ import { calculateDurationH } from '../duration';
 import { MAX_DURATION_H } from '../limits';
 import { collectErrors } from './collectErrors';
 import { isInFuture, validateInstant } from './instant';
-import { validateOptionalQuantity, validateQuantity } from './quantity';
+import { validateOptionalAmount, validateOptionalQuantity, validateQuantity } from './quantity';
 import { validateNotes, validateOptionalName } from './text';
 
 export function validateDuration(durationH) {
@@ -27,10 +27,6 @@ function validateVolume({ volumeM3, volumeSource }) {
   return volumeSource === 'meter' && volumeM3 === 0 ? { code: 'volumeNotPositive' } : validateQuantity(volumeM3);
 }
 
-function validateCost(cost = null) {
-  return cost === null || Number.isInteger(cost) ? validateOptionalQuantity(cost) : { code: 'invalidNumber' };
-}
-
 export function validateEvent(event, { now }) {
   return collectErrors({
     zoneId: !event.zoneId && { code: 'zoneRequired' },
@@ -41,7 +37,7 @@ export function validateEvent(event, { now }) {
     volumeM3: validateVolume(event),
     startMeterReading: validateOptionalQuantity(event.startMeterReading),
     endMeterReading: validateOptionalQuantity(event.endMeterReading),
-    cost: validateCost(event.cost),
+    cost: validateOptionalAmount(event.cost),
     crop: validateOptionalName(event.crop),
     notes: validateNotes(event.notes),
     recordedBy: validateOptionalName(event.recordedBy),

@@ -1,6 +1,6 @@
 import { MAX_FLOW_RATE_M3H } from '../limits';
 import { collectErrors } from './collectErrors';
-import { validateOptionalQuantity, validateQuantity } from './quantity';
+import { validateOptionalAmount, validateQuantity } from './quantity';
 import { validateNotes, validateRequiredName } from './text';
 
 function validateFlowRate(flowRateM3h) {
@@ -13,16 +13,11 @@ function validateFlowRate(flowRateM3h) {
   return validateQuantity(flowRateM3h);
 }
 
-function validateCostPerHour(costPerHour = null) {
-  const isWholeAmount = costPerHour === null || Number.isInteger(costPerHour);
-  return isWholeAmount ? validateOptionalQuantity(costPerHour) : { code: 'invalidNumber' };
-}
-
 export function validatePump({ name, flowRateM3h, costPerHour, meterFactorM3 = 1, notes }) {
   return collectErrors({
     name: validateRequiredName(name),
     flowRateM3h: validateFlowRate(flowRateM3h),
-    costPerHour: validateCostPerHour(costPerHour),
+    costPerHour: validateOptionalAmount(costPerHour),
     meterFactorM3: !(meterFactorM3 > 0) && { code: 'invalidNumber' },
     notes: validateNotes(notes),
   });

@@ -9,3 +9,8 @@ export function validateQuantity(value) {
 export function validateOptionalQuantity(value = null) {
   return value === null ? null : validateQuantity(value);
 }
+
+/** Accepts `null` or a whole number of minor units. */
+export function validateOptionalAmount(amount = null) {
+  return amount === null || Number.isInteger(amount) ? validateOptionalQuantity(amount) : { code: 'invalidNumber' };
+}
