@@ -9,7 +9,7 @@ import { SearchField } from './SearchField';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
-/** A list of `options` (`{ value, label, description }`) as radio buttons or checkboxes, with search when it is long. */
+/** Lists `options` (`{ value, label, description, leading }`) as radio buttons or checkboxes, with search if many. */
 export function OptionList({ role, options, selectedValues, onPressOption }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -31,6 +31,7 @@ export function OptionList({ role, options, selectedValues, onPressOption }) {
         renderItem={({ item }) => (
           <CheckRow
             role={role}
+            leading={item.leading}
             label={item.label}
             description={item.description}
             isChecked={selectedValues.includes(item.value)}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { Field } from '../../../components/common/Field';
@@ -19,18 +19,30 @@ export function DurationField({ form, usualDurationsH }) {
   const { t } = useTranslation('events');
   const { decimalSeparator } = useFormatters();
   const inputRef = useRef(null);
-  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  // Not cleared on blur, because pressing the colon key can blur the input.
+  const [isTyping, setIsTyping] = useState(false);
   const { value: text, error, touched } = form.getFieldMeta('durationH');
-  const visibleError = form.submitCount > 0 || (touched && text !== '' && !text.includes(':')) ? error : undefined;
+  const visibleError = form.submitCount > 0 || (touched && text !== '') ? error : undefined;
 
   const setText = (newText) => form.setValues(changeDuration(form.values, newText));
+
+  function startTyping() {
+    setIsTyping(true);
+    form.setFieldTouched('durationH', false, false);
+  }
+
+  function selectUsualDuration(hours) {
+    Keyboard.dismiss();
+    setIsTyping(false);
+    setText(hours);
+  }
 
   function appendColon() {
     setText(`${text}:`);
     inputRef.current.focus();
   }
 
-  const colonKey = hasBeenFocused && WHOLE_HOURS.test(text) && (
+  const colonKey = isTyping && WHOLE_HOURS.test(text) && (
     <Touchable aria-label={t('times.addMinutes')} onPress={appendColon} style={styles.colonKey}>
       <AppText variant="label" color="green">
         {t('times.minutesKey')}
@@ -50,7 +62,7 @@ export function DurationField({ form, usualDurationsH }) {
           isInvalid={Boolean(visibleError)}
           trailing={colonKey}
           onChangeText={setText}
-          onFocus={() => setHasBeenFocused(true)}
+          onFocus={startTyping}
           onBlur={() => form.setFieldTouched('durationH', true, false)}
           style={styles.input}
         />
@@ -62,7 +74,7 @@ export function DurationField({ form, usualDurationsH }) {
                 key={hours}
                 label={t('time.hours', { hours })}
                 isSelected={hours === text}
-                onPress={() => setText(hours)}
+                onPress={() => selectUsualDuration(hours)}
               />
             ))}
         </ChipRow>

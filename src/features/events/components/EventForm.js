@@ -23,6 +23,8 @@ import { PumpField } from './PumpField';
 import { TimeFields } from './TimeFields';
 import { ZoneHeading } from './ZoneHeading';
 
+const MAIN_FIELDS = ['pumpId', 'durationH', 'end'];
+
 // A half-typed end reading is below the start reading, so an unconfirmed rollover gives no figures.
 function getVisibleTotals(event, context) {
   if (needsRolloverConfirmation(event, context)) {
@@ -48,6 +50,8 @@ export function EventForm({ title, context }) {
   const event = parseEventValues(form.values, context);
   const sectionProps = { form, event, context, pump: findPump(pumps, event.pumpId) };
 
+  const scrollToOffset = (offsetY) => scrollRef.current.scrollTo({ y: offsetY });
+
   async function removeStoredRecord() {
     if (await (run ? cancelRun(run) : deleteEvent())) {
       closeScreen();
@@ -56,6 +60,9 @@ export function EventForm({ title, context }) {
 
   function submitForm() {
     Keyboard.dismiss();
+    if (MAIN_FIELDS.some((name) => form.errors[name])) {
+      scrollToOffset(0);
+    }
     form.handleSubmit();
   }
 
@@ -75,7 +82,7 @@ export function EventForm({ title, context }) {
           <TimeFields {...sectionProps} />
           <EventNotices {...sectionProps} />
         </View>
-        <OptionalRows {...sectionProps} onExpand={(offsetY) => scrollRef.current.scrollTo({ y: offsetY })} />
+        <OptionalRows {...sectionProps} onExpand={scrollToOffset} />
       </ScrollContent>
       <PageFooter>
         {form.submitCount > 0 && !form.isValid && <FieldError message={t('editor.checkFields')} />}

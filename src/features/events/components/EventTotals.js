@@ -8,7 +8,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
 
 // The screen width that each character of the three large figures needs, padding included.
-const WIDTH_PER_CHARACTER = 15;
+const WIDTH_PER_CHARACTER = 16;
 
 const getKnownValue = (value) => (Number.isFinite(value) ? value : null);
 

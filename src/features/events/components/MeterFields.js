@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/common/Chip';
+import { Field } from '../../../components/common/Field';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { Notice } from '../../../components/common/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -41,10 +42,12 @@ export function MeterFields({ form, event, pump, context }) {
         <FormTextField label={t('meter.volume')} unit="m³" {...getFieldProps('volumeM3')} />
       ) : (
         <>
-          <FieldPair>
-            <FormTextField label={t('meter.startReading')} unit={readingUnit} {...getFieldProps('startMeterReading')} />
-            <FormTextField label={t('meter.endReading')} unit={readingUnit} {...getFieldProps('endMeterReading')} />
-          </FieldPair>
+          <Field hint={t('meter.unit', { unit: readingUnit })}>
+            <FieldPair>
+              <FormTextField label={t('meter.startReading')} {...getFieldProps('startMeterReading')} />
+              <FormTextField label={t('meter.endReading')} {...getFieldProps('endMeterReading')} />
+            </FieldPair>
+          </Field>
           {form.touched.endMeterReading && needsRolloverConfirmation(event, context) && (
             <Notice message={t('meter.endBelowStart')} />
           )}

@@ -49,7 +49,7 @@ export function OptionalRows({ form, event, pump, context, onExpand }) {
         />
       </OptionalRow>
       <OptionalRow icon="sprout" label={t('crop.label')} summary={event.crop} {...getRowProps('crop')}>
-        <CropField form={form} isLabelHidden />
+        <CropField form={form} label={t('crop.field')} isOptional={false} />
       </OptionalRow>
       <OptionalRow
         icon="note-text-outline"
@@ -57,7 +57,7 @@ export function OptionalRows({ form, event, pump, context, onExpand }) {
         summary={event.notes || (event.recordedBy && t('notes.byline', { name: event.recordedBy }))}
         {...getRowProps('notes', 'recordedBy')}
       >
-        <FormTextField form={form} name="notes" label={t('notes.label')} isLabelHidden multiline />
+        <FormTextField form={form} name="notes" label={t('notes.field')} multiline />
         <RecordedByField form={form} />
       </OptionalRow>
     </>

@@ -5,9 +5,11 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { OptionList } from '../../../components/common/OptionList';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { SectionHeading } from '../../../components/common/SectionHeading';
+import { ZoneThumbnail } from '../../../components/map/ZoneThumbnail';
 import { SIZE, SPACE } from '../../../constants/metrics';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
+import { describeZone } from '../../zones/describeZone';
 import { useActiveZones } from '../../zones/hooks/useZones';
 
 export function ZoneChoice({ onChoose }) {
@@ -34,7 +36,8 @@ export function ZoneChoice({ onChoose }) {
   const options = zonesQuery.data.map((zone) => ({
     value: zone.id,
     label: zone.name,
-    description: [formatArea(zone.areaHa), zone.crop].filter(Boolean).join(' · '),
+    description: describeZone(zone, formatArea),
+    leading: <ZoneThumbnail zone={zone} />,
   }));
   return (
     <View style={[styles.column, { paddingBottom: bottomInset }]}>

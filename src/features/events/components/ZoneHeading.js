@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { ZoneThumbnail } from '../../../components/map/ZoneThumbnail';
 import { SIZE, SPACE } from '../../../constants/metrics';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { describeZone } from '../../zones/describeZone';
 
 export function ZoneHeading({ zone }) {
   const { formatArea } = useFormatters();
@@ -12,7 +13,7 @@ export function ZoneHeading({ zone }) {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{zone.name}</AppText>
         <AppText variant="detail" color="textMuted" numberOfLines={1}>
-          {[formatArea(zone.areaHa), zone.crop].filter(Boolean).join(' · ')}
+          {describeZone(zone, formatArea)}
         </AppText>
       </View>
     </View>

@@ -73,7 +73,7 @@ export function parseEventValues(values, context) {
   return { ...context.event, ...Object.fromEntries(changedEntries) };
 }
 
-/** Returns `{ field: { code, ...params } }`. An end in the future is no error while the event can become a run. */
+/** Returns `{ field: { code, ...params } }`. An event that can become a run needs no valid end or end reading. */
 export function validateEventValues(values, context) {
   const event = parseEventValues(values, context);
   const recordErrors = validateEvent(event, context);
@@ -81,6 +81,6 @@ export function validateEventValues(values, context) {
     ...recordErrors,
     ...selectTimeErrors(values, event, recordErrors),
     ...selectMeterErrors(applyPumpDefaults(values, context), event, recordErrors),
-    ...(canBecomeRun(event, context) && { end: null }),
+    ...(canBecomeRun(event, context) && { end: null, endMeterReading: null }),
   });
 }

@@ -15,6 +15,12 @@ describe('a new event', () => {
     expect(fillForm({ durationH: '3' }).errors).toEqual({});
   });
 
+  test('is valid with a start reading alone while it can become a run', () => {
+    expect(fillForm({ start: '2026-01-15T11:00:00.000Z', durationH: '3', startMeterReading: '100' }).errors).toEqual(
+      {},
+    );
+  });
+
   test('stores the current rates and water source', () => {
     const context = { farm: buildFarm({ defaultCostPerM3: 4.5 }), pumps: [buildPump({ waterSourceId: 'river' })] };
 

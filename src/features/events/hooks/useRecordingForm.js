@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { translateErrors } from '../../../i18n/translateErrors';
 
 /**
@@ -11,7 +10,6 @@ import { translateErrors } from '../../../i18n/translateErrors';
  */
 export function useRecordingForm({ context, buildValues, validateValues, saveValues }) {
   const { t } = useTranslation('events');
-  const navigation = useNavigation();
   const [initialValues] = useState(() => buildValues(context));
   const isSaveStarted = useRef(false);
 
@@ -20,18 +18,13 @@ export function useRecordingForm({ context, buildValues, validateValues, saveVal
     validate: (values) => translateErrors(validateValues(values, context), t),
     onSubmit: submitValues,
   });
-  const disableGuard = useDiscardGuard(form.dirty);
+  const closeScreen = useCloseEditor(form.dirty);
 
   // Formik validates when a value changes. Errors also depend on the assigned pumps and on the time.
   const { validateForm } = form;
   useEffect(() => {
     validateForm();
   }, [validateForm, context.pumps, context.now]);
-
-  function closeScreen() {
-    disableGuard();
-    navigation.goBack();
-  }
 
   async function submitValues(values, formikHelpers) {
     if (isSaveStarted.current) {
