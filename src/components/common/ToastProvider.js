@@ -28,6 +28,7 @@ export function ToastProvider({ children }) {
         setToast({ message, action });
       },
       showError: (message) => setToast({ message, isError: true }),
+      dismissToast: () => setToast(null),
     }),
     [haptics],
   );

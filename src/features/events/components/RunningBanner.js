@@ -50,9 +50,7 @@ export function RunningBanner({ run }) {
       <Touchable aria-label={`${title}: ${detail}`} onPress={openMenu} style={styles.summary}>
         <Icon name="timer-outline" color="water" size={26} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="detail" color="textMuted">
             {detail}
           </AppText>

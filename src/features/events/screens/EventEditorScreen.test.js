@@ -52,6 +52,17 @@ describe('a new event', () => {
     await expectServerEvent(app, { deleted: true });
   });
 
+  test("dismisses the previous event's toast", async () => {
+    await renderFarm();
+    await enterThreeHours();
+    await pressButton('Save event');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await openEventEditor();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('gets the colon of "1:30" from the key in the duration field', async () => {
     await renderFarm();
     await enterThreeHours();
