@@ -1,5 +1,6 @@
 export const RECORDING_INDEXES = `
-  -- A zone's last event.
+  -- A zone's pumps and its last event.
+  CREATE INDEX zone_pump_by_zone ON zone_pump (zone_id) WHERE deleted = 0;
   CREATE INDEX irrigation_event_by_zone_and_end ON irrigation_event (zone_id, end_at) WHERE deleted = 0;
 
   -- A pump's overlapping events and its last meter reading.
