@@ -1,7 +1,7 @@
 import { createFormatters } from '../src/i18n/createFormatters';
 import { createI18n } from '../src/i18n/createI18n';
 import { loadReport } from '../src/services/reports/loadReport';
-import { buildEvent, buildFarm, buildPump } from './builders';
+import { buildFarm } from './builders';
 import { openTestDatabase } from './openTestDatabase';
 
 export const YEAR_2025 = { start: '2025-01-01T00:00:00.000Z', end: '2026-01-01T00:00:00.000Z' };
@@ -13,14 +13,6 @@ const BRITISH_LOCALE = { languageTag: 'en-GB', regionCode: 'GB', decimalSeparato
 export function createTextContext({ farm = buildFarm(), locale = BRITISH_LOCALE } = {}) {
   const i18n = createI18n('en');
   return { t: i18n.getFixedT('en', 'reports'), formatters: createFormatters({ ...farm, locale, i18n }), farm };
-}
-
-/** Returns `zones`, `pump` and an event for each of `eventOverrides`, by table. An event is in the first zone by default. */
-export function buildReportRecords(zones, eventOverrides, pump = buildPump()) {
-  const irrigationEvent = eventOverrides.map((overrides) =>
-    buildEvent({ zoneId: zones[0].id, pumpId: pump.id, ...overrides }),
-  );
-  return { zone: zones, pump: [pump], irrigationEvent };
 }
 
 /** Loads a report of `records` from SQLite: by zone, for 2026 in UTC, unless `request` says otherwise. */

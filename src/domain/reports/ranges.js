@@ -44,6 +44,9 @@ export function validateCustomRange({ firstDay, lastDay }, timeZone) {
 
 /** Returns the range of a `selection`: `{ preset }`, or `{ preset: 'custom', firstDay, lastDay }`. */
 export function resolveRange(selection, { now, seasonStartMonth, timeZone }) {
+  if (selection.preset === 'custom') {
+    return createDayRange(selection, timeZone);
+  }
   const today = getLocalDay(now, timeZone);
   const month = today.startOf('month');
   const seasonStartYear = getSeasonStartYear({ instant: now, seasonStartMonth, timeZone });
@@ -59,7 +62,7 @@ export function resolveRange(selection, { now, seasonStartMonth, timeZone }) {
     case 'last7Days':
       return createRange(today.minus({ days: 6 }), today.plus({ days: 1 }));
     default:
-      return createDayRange(selection, timeZone);
+      throw new Error(`Unknown range preset: ${selection.preset}`);
   }
 }
 
