@@ -36,9 +36,10 @@ export function buildWhereClause(
 
 /** Returns a FROM clause that pairs each event with the range of `periods` in which it starts; `period.key` is its index. */
 export function buildPeriodJoin(periods) {
-  // CROSS JOIN makes the periods the outer loop, so that each is one range scan of an index.
+  // CROSS JOIN makes the periods the outer loop, so that each is one range scan. Without INDEXED BY, a pump filter
+  // makes SQLite read all of that pump's events for each period.
   return {
-    sql: `json_each(?) AS period CROSS JOIN irrigation_event AS event
+    sql: `json_each(?) AS period CROSS JOIN irrigation_event AS event INDEXED BY irrigation_event_period_totals
       ON event.start_at >= period.value ->> 'start' AND event.start_at < period.value ->> 'end'`,
     params: [JSON.stringify(periods)],
   };

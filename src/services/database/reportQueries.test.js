@@ -54,7 +54,8 @@ test.each([
   ['sumEventsByCrop', (reader) => sumEventsByCrop(reader, JANUARY)],
   ['sumEventsByPump', (reader) => sumEventsByPump(reader, JANUARY)],
   ['sumEventsByPeriod', (reader) => sumEventsByPeriod(reader, JANUARY, [JANUARY])],
-  ['sumPeriodVolumes', (reader) => sumPeriodVolumes(reader, { waterSourceId: 'source' }, [JANUARY])],
+  ['sumPeriodVolumes for a pump', (reader) => sumPeriodVolumes(reader, { pumpId: 'pump' }, [JANUARY])],
+  ['sumPeriodVolumes for a source', (reader) => sumPeriodVolumes(reader, { waterSourceId: 'source' }, [JANUARY])],
 ])('%s reads events from a covering index', async (_, runQuery) => {
   const database = await openTestDatabase();
   const reader = { getAll: jest.fn(database.getAll) };

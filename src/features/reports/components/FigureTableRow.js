@@ -54,7 +54,7 @@ export const tableStyles = StyleSheet.create({
     borderBottomColor: PALETTE.divider,
   },
   nameCell: { flexGrow: 6 },
-  figureCell: { flexGrow: 1 },
+  figureCell: { flexGrow: 1, paddingLeft: ROW_PADDING },
 });
 
 const styles = StyleSheet.create({

@@ -114,6 +114,7 @@ export const PDF_STYLES = html`<style>
     white-space: nowrap;
   }
   th:first-child {
+    width: 26%;
     min-width: 70pt;
     text-align: left;
     overflow-wrap: anywhere;

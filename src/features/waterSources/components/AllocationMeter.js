@@ -5,23 +5,19 @@ import { Icon } from '../../../components/common/Icon';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { SPACE } from '../../../constants/metrics';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useMegaliterFormatter } from '../hooks/useMegaliterFormatter';
+import { useUsageFormatter } from '../hooks/useUsageFormatter';
 
 const TONES_BY_LEVEL = { normal: 'water', nearLimit: 'warning', exceeded: 'error' };
 
 /** Shows one entry of useSeasonUsage: the source's name, what is left, a bar, and what was used. */
-export function AllocationMeter({ usage: { waterSource, range, usedM3, allocationM3, remainingM3, level } }) {
+export function AllocationMeter({ usage }) {
+  const { waterSource, range, usedM3, allocationM3, level } = usage;
   const { t } = useTranslation('waterSources');
   const { formatDate } = useFormatters();
-  const formatMegaliters = useMegaliterFormatter();
+  const formatUsage = useUsageFormatter();
   const tone = TONES_BY_LEVEL[level];
   const hasAllocation = allocationM3 !== null;
-  const values = {
-    used: formatMegaliters(usedM3),
-    allocation: formatMegaliters(allocationM3),
-    volume: formatMegaliters(remainingM3),
-    date: formatDate(range.start),
-  };
+  const values = { ...formatUsage(usage), date: formatDate(range.start) };
   const remainderKey = level === 'exceeded' ? 'usage.over' : 'usage.left';
 
   return (

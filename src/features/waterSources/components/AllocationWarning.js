@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { calculateUsage } from '../../../domain/reports/allocations';
 import { usePumps } from '../../pumps/hooks/usePumps';
-import { useMegaliterFormatter } from '../hooks/useMegaliterFormatter';
+import { useUsageFormatter } from '../hooks/useUsageFormatter';
 import { useSeasonUsage } from '../hooks/useWaterSources';
 
 /**
@@ -11,7 +11,7 @@ import { useSeasonUsage } from '../hooks/useWaterSources';
  */
 export function AllocationWarning({ event }) {
   const { t } = useTranslation('waterSources');
-  const formatMegaliters = useMegaliterFormatter();
+  const formatUsage = useUsageFormatter();
   const { data: pumps } = usePumps();
   const { data: usages } = useSeasonUsage(event.start, event.id);
 
@@ -29,8 +29,7 @@ export function AllocationWarning({ event }) {
       tone={usage.level === 'exceeded' ? 'error' : 'warning'}
       message={t(`warning.${usage.level}`, {
         name: otherUsage.waterSource.name,
-        allocation: formatMegaliters(usage.allocationM3),
-        volume: formatMegaliters(usage.remainingM3),
+        ...formatUsage(usage),
       })}
     />
   );
