@@ -45,7 +45,7 @@ export function useZoneForm({ zoneId, recordId, storedZone, otherZones, draft })
         navigation.goBack();
       } else {
         // The Zone Detail under the editor shows the zone that has just been archived.
-        navigation.popTo('Tabs', { screen: 'ZonesTab', params: { screen: 'ZoneDetail', params: { zoneId: zone.id } } });
+        navigation.popTo('Tabs', { screen: 'ZonesTab', params: { screen: 'ZonesMap', pop: true } });
       }
     },
   });
