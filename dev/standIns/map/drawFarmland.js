@@ -1,7 +1,9 @@
 import { getWorldSize, toWorldPoint } from '../../../src/domain/mapProjection';
+import { drawTerrain } from './drawTerrain';
+import { hashCell } from './hashCell';
 
 // The world is a jittered grid of 2^17 by 2^17 fields, each about 300 m wide at the equator.
-const FIELD_LEVEL = 17;
+const CELL_COUNT = 2 ** 17;
 const MIN_CELL_SIZE = 12;
 const MIN_DETAILED_CELL_SIZE = 70;
 const CORNER_JITTER = 0.3;
@@ -15,14 +17,6 @@ const PIVOT_COLOR = '#356134';
 const POND_COLOR = '#39565A';
 const ROW_COLOR = 'rgba(0, 0, 0, 0.07)';
 const FIELD_COLORS = ['#3F5735', '#476139', '#586B3C', '#67703F', '#717244', '#7C7449', '#86784F'];
-
-/** Returns a repeatable pseudo-random number in [0, 1) for three integers. */
-function hashCell(column, row, salt) {
-  let hash = Math.imul(column, 0x27d4eb2d) ^ Math.imul(row, 0x165667b1) ^ Math.imul(salt, 0x9e3779b1);
-  hash = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
-  hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
-  return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
-}
 
 function drawEllipse(context, radiusX, radiusY, color) {
   context.beginPath();
@@ -47,8 +41,8 @@ function drawFieldDetail(context, random) {
   }
 }
 
-function drawCell(context, { origin, cellSize, cellCount, hasRoads }, column, row) {
-  const random = (salt, right = 0, down = 0) => hashCell((column + right) & (cellCount - 1), row + down, salt);
+function drawCell(context, origin, cellSize, column, row) {
+  const random = (salt, right = 0, down = 0) => hashCell((column + right) & (CELL_COUNT - 1), row + down, salt);
   const getCorner = (right, down) => ({
     x: origin.x + (column + right + (random(1, right, down) - 0.5) * CORNER_JITTER) * cellSize,
     y: origin.y + (row + down + (random(2, right, down) - 0.5) * CORNER_JITTER) * cellSize,
@@ -58,8 +52,7 @@ function drawCell(context, { origin, cellSize, cellCount, hasRoads }, column, ro
   corners.forEach(({ x, y }) => outline.lineTo(x, y));
   outline.closePath();
 
-  const color = FIELD_COLORS[Math.floor(random(3) * FIELD_COLORS.length)];
-  context.fillStyle = color;
+  context.fillStyle = FIELD_COLORS[Math.floor(random(3) * FIELD_COLORS.length)];
   context.fill(outline);
 
   if (cellSize >= MIN_DETAILED_CELL_SIZE) {
@@ -71,35 +64,34 @@ function drawCell(context, { origin, cellSize, cellCount, hasRoads }, column, ro
     drawFieldDetail(context, random);
     context.restore();
   }
-  if (hasRoads) {
-    context.stroke(outline);
+  context.stroke(outline);
+}
+
+function drawFields(context, origin, cellSize, { width, height }) {
+  context.strokeStyle = ROAD_COLOR;
+  context.lineWidth = cellSize * ROAD_WIDTH;
+  for (let row = Math.floor(-origin.y / cellSize) - 1; origin.y + (row - 1) * cellSize < height; row += 1) {
+    for (let column = Math.floor(-origin.x / cellSize) - 1; origin.x + (column - 1) * cellSize < width; column += 1) {
+      drawCell(context, origin, cellSize, column, row);
+    }
   }
 }
 
-/** Fills `canvas` with generated farmland. Where fields would be too small to draw, a coarser grid replaces them. */
-export function drawFarmland(canvas, camera, projection, { width, height }) {
+/** Fills `canvas` with generated fields, or with terrain where they would be too small to draw. */
+export function drawFarmland(canvas, camera, projection, frame) {
   const worldSize = getWorldSize(camera.zoom);
-  const level = Math.min(FIELD_LEVEL, Math.floor(Math.log2(worldSize / MIN_CELL_SIZE)));
-  const cellCount = 2 ** level;
-  const cellSize = worldSize / cellCount;
+  const cellSize = worldSize / CELL_COUNT;
   const center = projection.toPoint(camera.center);
   const worldCenter = toWorldPoint(camera.center);
   const origin = { x: center.x - worldCenter.x * worldSize, y: center.y - worldCenter.y * worldSize };
-  const grid = { origin, cellSize, cellCount, hasRoads: level === FIELD_LEVEL };
 
-  canvas.width = width * window.devicePixelRatio;
-  canvas.height = height * window.devicePixelRatio;
+  canvas.width = frame.width * window.devicePixelRatio;
+  canvas.height = frame.height * window.devicePixelRatio;
   const context = canvas.getContext('2d');
   context.scale(window.devicePixelRatio, window.devicePixelRatio);
-  context.fillStyle = FIELD_COLORS[2];
-  context.fillRect(0, 0, width, height);
-  context.globalAlpha = grid.hasRoads ? 1 : 0.45;
-  context.strokeStyle = ROAD_COLOR;
-  context.lineWidth = cellSize * ROAD_WIDTH;
-
-  for (let row = Math.floor(-origin.y / cellSize) - 1; origin.y + (row - 1) * cellSize < height; row += 1) {
-    for (let column = Math.floor(-origin.x / cellSize) - 1; origin.x + (column - 1) * cellSize < width; column += 1) {
-      drawCell(context, grid, column, row);
-    }
+  if (cellSize >= MIN_CELL_SIZE) {
+    drawFields(context, origin, cellSize, frame);
+  } else {
+    drawTerrain(context, origin, worldSize, frame);
   }
 }

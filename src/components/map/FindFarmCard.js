@@ -22,13 +22,18 @@ export function FindFarmCard({ location, onLocate, onEnterCoordinates }) {
             onPress={onLocate}
           />
         )}
-        <Chip icon="map-marker-outline" label={t('findFarm.enterCoordinates')} onPress={onEnterCoordinates} />
+        <Chip
+          icon="map-marker-outline"
+          label={t('findFarm.coordinates')}
+          aria-label={t('findFarm.enterCoordinates')}
+          onPress={onEnterCoordinates}
+        />
       </ChipRow>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: '100%', gap: 2, ...ELEVATION.floating },
+  card: { maxWidth: '100%', gap: 2, padding: SPACE.md, ...ELEVATION.floating },
   actions: { marginTop: SPACE.sm },
 });

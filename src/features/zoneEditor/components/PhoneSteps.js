@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -6,7 +6,7 @@ import { ActionButton } from '../../../components/common/ActionButton';
 import { Page } from '../../../components/common/Page';
 import { PageFooter } from '../../../components/common/PageFooter';
 import { SPACE } from '../../../constants/metrics';
-import { useAdapters } from '../../../hooks/useAdapters';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { selectIsShapeValid } from '../slice/selectors';
 import { AreaSummary } from './AreaSummary';
 import { DetailsPage } from './DetailsPage';
@@ -17,14 +17,10 @@ import { TracingMap } from './TracingMap';
 export function PhoneSteps({ title, onClose, camera, ...detailsProps }) {
   const { form, otherZones } = detailsProps;
   const { t } = useTranslation('zoneEditor');
-  const { backButton } = useAdapters();
   const isShapeValid = useSelector(selectIsShapeValid);
   const [isDetailsStep, setIsDetailsStep] = useState(false);
 
-  useEffect(
-    () => (isDetailsStep ? backButton.intercept(() => setIsDetailsStep(false)) : undefined),
-    [backButton, isDetailsStep],
-  );
+  useBackButton(isDetailsStep, () => setIsDetailsStep(false));
 
   return (
     <View style={styles.step}>

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { MapHint } from '../../../components/map/MapHint';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { selectLiveSelectedVertex, selectLiveShape, selectTool } from '../slice/selectors';
+import { useLayout } from '../../../hooks/useLayout';
+import { selectLiveSelectedVertex, selectLiveShape, selectLiveShapeError, selectTool } from '../slice/selectors';
 
 const MAX_GOOD_ACCURACY_M = 10;
 
@@ -23,6 +24,8 @@ function getInstructionKey({ map, tool, pivot, hasHiddenVertices }) {
 export function TracingHint({ map, hasHiddenVertices, lastFix, placement }) {
   const { t } = useTranslation('zoneEditor');
   const { formatNumber } = useFormatters();
+  const { isTablet } = useLayout();
+  const errorCode = useSelector(selectLiveShapeError)?.code;
   const tool = useSelector(selectTool);
   const { pivot } = useSelector(selectLiveShape);
   const vertex = useSelector(selectLiveSelectedVertex);
@@ -40,6 +43,10 @@ export function TracingHint({ map, hasHiddenVertices, lastFix, placement }) {
   const snappedZone = vertex && placement.findSnappedZone(vertex);
   if (snappedZone) {
     return <MapHint icon="magnet" message={t('hints.snapped', { name: snappedZone.name })} />;
+  }
+  // On a phone, ShapeNotice shows the error in place of the instruction.
+  if (!isTablet && errorCode && errorCode !== 'tooFewVertices') {
+    return null;
   }
   return <MapHint message={t(`hints.${getInstructionKey({ map, tool, pivot, hasHiddenVertices })}`)} />;
 }

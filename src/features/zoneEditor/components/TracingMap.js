@@ -30,7 +30,7 @@ import { TracingToolbar } from './TracingToolbar';
 import { VertexHandles } from './VertexHandles';
 
 const TAP_ZOOM_STEP = 4;
-const INITIAL_PIVOT_RADIUS_DP = 100;
+const INITIAL_PIVOT_RADIUS_DP = 80;
 const TOOLS_HEIGHT = SIZE.tabBar + SPACE.sm + SIZE.touchTarget;
 // Keeps the handles of a fitted shape clear of the map's buttons.
 const SHAPE_ZOOM_MARGIN = 0.8;

@@ -73,7 +73,7 @@ describe('vertex gestures', () => {
     await traceSquare();
     await startHandleDrag(FIRST_VERTEX, [100, 100]);
     await act(() => jest.advanceTimersByTime(100));
-    expect(screen.getByTestId('live-area')).toHaveTextContent('10.08 ha');
+    expect(screen.getByTestId('live-area')).toHaveTextContent('10.07 ha');
   });
 
   test('crossing edges are marked during a drag', async () => {

@@ -6,9 +6,10 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { dragEnded, dragStarted } from '../slice/boundaryEditorSlice';
+import { selectDraggedHandleKey } from '../slice/selectors';
 
 const MIN_DRAG_DISTANCE = 8;
 const LONG_PRESS_DURATION_MS = 500;
@@ -18,14 +19,17 @@ const LONG_PRESS_DURATION_MS = 500;
  * that a finger that rests before it drags deletes nothing. `onDrag` receives `point` moved as far as the finger has.
  */
 export function useHandleGestures({ handleKey, point, isEnabled, onPress, onLongPress, onDragStart, onDrag }) {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const { haptics } = useAdapters();
   const [isHeld, setIsHeld] = useState(false);
   const touchOffset = useRef({ x: 0, y: 0 });
   const hasDragged = useRef(false);
 
   function reportDrag({ absoluteX, absoluteY }) {
-    onDrag({ x: absoluteX - touchOffset.current.x, y: absoluteY - touchOffset.current.y });
+    // A camera change ends the drag before the gesture does.
+    if (selectDraggedHandleKey(getState()) === handleKey) {
+      onDrag({ x: absoluteX - touchOffset.current.x, y: absoluteY - touchOffset.current.y });
+    }
   }
 
   const pan = usePanGesture({

@@ -53,7 +53,7 @@ describe('names', () => {
     await enterText('Name', 'Top Block');
     await pressButton('Save zone');
 
-    await waitForServerZones(api, [{ name: 'Top Block', boundary: SQUARE }, { name: 'South Block' }]);
+    await waitForServerZones(api, [{ name: 'South Block' }, { name: 'Top Block', boundary: SQUARE }]);
   });
 });
 
