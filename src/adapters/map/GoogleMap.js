@@ -26,12 +26,11 @@ export function GoogleMap({
   const pendingCamera = useRef(null);
   const touchPoint = useRef(null);
 
-  // Android drops camera commands that arrive before onMapReady.
+  // Android drops camera commands before onMapReady, which it emits again when a covered screen returns.
   function moveCamera(camera) {
+    pendingCamera.current = camera;
     if (isReady.current) {
       nativeMap.current.animateCamera(toNativeCamera(camera), { duration: ANIMATION_DURATION_MS });
-    } else {
-      pendingCamera.current = camera;
     }
   }
 
@@ -39,8 +38,14 @@ export function GoogleMap({
     isReady.current = true;
     if (pendingCamera.current) {
       moveCamera(pendingCamera.current);
+    }
+  }
+
+  function handleRegionChangeComplete(region) {
+    if (isReady.current) {
       pendingCamera.current = null;
     }
+    onCameraIdle(convertRegionToCamera(region, frame));
   }
 
   function recordTouch({ nativeEvent }) {
@@ -75,7 +80,7 @@ export function GoogleMap({
       onMapReady={handleMapReady}
       onMapLoaded={() => onLoad()}
       onRegionChange={(region) => onCameraMove(convertRegionToCamera(region, frame))}
-      onRegionChangeComplete={(region) => onCameraIdle(convertRegionToCamera(region, frame))}
+      onRegionChangeComplete={handleRegionChangeComplete}
       onTouchStart={recordTouch}
       onPress={({ nativeEvent }) => onPress(fromLatLng(nativeEvent.coordinate))}
       onMarkerPress={handleMarkerPress}

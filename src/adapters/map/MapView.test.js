@@ -109,6 +109,15 @@ test('defers moveCamera until the native map is ready', async () => {
   });
 });
 
+test('does not repeat a finished camera move when the native map is ready again', async () => {
+  const { ref } = await renderMap();
+  await fireMapEvent('mapReady');
+  ref.current.moveCamera(CAMERA);
+  await fireMapEvent('regionChangeComplete', buildRegion(CAMERA));
+  await fireMapEvent('mapReady');
+  expect(mockNativeMap.animateCamera).toHaveBeenCalledTimes(1);
+});
+
 test('reports a tap as a coordinate', async () => {
   const { onPress } = await renderMap();
   await fireMapEvent('press', { nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });

@@ -2,7 +2,7 @@ import { getBounds } from '../../domain/geometry/bounds';
 import { isInsideRing } from '../../domain/geometry/containment';
 import { findLabelPosition } from '../../domain/geometry/labelPosition';
 
-export const LABEL_PADDING = { x: 10, y: 4 };
+export const LABEL_PADDING = { x: 8, y: 4 };
 export const LABEL_LINE_HEIGHT = 1.3;
 
 // The mean advance of a character of Inter SemiBold, as a fraction of the font size.
@@ -35,8 +35,8 @@ function listLineBreaks(name) {
 function measureLines(lines, fontSize) {
   return {
     text: lines.join('\n'),
-    width: Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH * fontSize,
-    height: lines.length * LABEL_LINE_HEIGHT * fontSize,
+    width: Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH * fontSize + 2 * LABEL_PADDING.x,
+    height: lines.length * LABEL_LINE_HEIGHT * fontSize + 2 * LABEL_PADDING.y,
   };
 }
 
@@ -54,22 +54,22 @@ function fitLabel(zone, projection, fontSize) {
   // The bounds rule out most zones of a large farm before the costly search for a position.
   const { north, west, east } = getZoneBounds(zone);
   const zoneWidth = projection.toPoint({ lat: north, lng: east }).x - projection.toPoint({ lat: north, lng: west }).x;
-  const textBoxes = listLineBreaks(zone.name)
+  const labelBoxes = listLineBreaks(zone.name)
     .map((lines) => measureLines(lines, fontSize))
-    .filter(({ width }) => width > 0 && width < zoneWidth);
-  if (textBoxes.length === 0) {
+    .filter(({ text, width }) => text !== '' && width < zoneWidth);
+  if (labelBoxes.length === 0) {
     return null;
   }
   const coordinate = getLabelPosition(zone);
   const point = projection.toPoint(coordinate);
-  const textBox = projection.isVisible(point) && textBoxes.find((box) => isInsideZone(point, box, zone, projection));
-  return textBox ? { zone, coordinate, ...point, ...textBox } : null;
+  const labelBox = projection.isVisible(point) && labelBoxes.find((box) => isInsideZone(point, box, zone, projection));
+  return labelBox ? { zone, coordinate, ...point, ...labelBox } : null;
 }
 
 function areLabelsColliding(first, second) {
   return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + 2 * LABEL_PADDING.x &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + 2 * LABEL_PADDING.y
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2
   );
 }
 

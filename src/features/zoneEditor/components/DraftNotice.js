@@ -9,8 +9,14 @@ export function DraftNotice({ style }) {
   const { t } = useTranslation('zoneEditor');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { data: drafts } = useDatabaseQuery({ queryKey: ['zoneDrafts'], tables: ['draft'], queryFn: listZoneDrafts });
-  if (!isFocused || !drafts?.length) {
+  const { data: drafts, isFetching } = useDatabaseQuery({
+    queryKey: ['zoneDrafts'],
+    tables: ['draft'],
+    queryFn: listZoneDrafts,
+    enabled: isFocused,
+  });
+  // Until the refetch ends, `drafts` still holds one that the editor has just saved or discarded.
+  if (!isFocused || isFetching || !drafts?.length) {
     return null;
   }
 

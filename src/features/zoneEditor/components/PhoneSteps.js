@@ -10,7 +10,6 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { selectIsShapeValid } from '../slice/selectors';
 import { AreaSummary } from './AreaSummary';
 import { DetailsPage } from './DetailsPage';
-import { ShapeNotice } from './ShapeNotice';
 import { TracingMap } from './TracingMap';
 
 /** Trace, then name, so that the keyboard never hides the map. The map stays mounted under the form to keep its camera. */
@@ -26,11 +25,7 @@ export function PhoneSteps({ title, onClose, camera, ...detailsProps }) {
     <View style={styles.step}>
       <View aria-hidden={isDetailsStep} collapsable={false} style={styles.step}>
         <Page title={title} onClose={onClose}>
-          <TracingMap
-            otherZones={otherZones}
-            camera={camera}
-            notice={!isDetailsStep && <ShapeNotice otherZones={otherZones} isOverMap />}
-          />
+          <TracingMap otherZones={otherZones} camera={camera} />
           <PageFooter>
             <View style={styles.footerRow}>
               <AreaSummary isCompact />

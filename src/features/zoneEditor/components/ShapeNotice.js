@@ -16,8 +16,8 @@ function listOverlappedNames(shape, otherZones) {
   return isValid ? findOverlappingZones(shape, otherZones).map((zone) => zone.name) : [];
 }
 
-/** Says why the shape cannot be saved, or else which of `otherZones` it overlaps. */
-export function ShapeNotice({ otherZones, isOverMap = false }) {
+/** Says why the shape cannot be saved, or else which of `otherZones` it overlaps, or else renders `fallback`. */
+export function ShapeNotice({ otherZones, isOverMap = false, fallback = null }) {
   const { t } = useTranslation('zoneEditor');
   const error = useSelector(selectLiveShapeError, shallowEqual);
   // Polygon clipping is too slow for a drag step.
@@ -27,7 +27,7 @@ export function ShapeNotice({ otherZones, isOverMap = false }) {
 
   // Under the map, the compact AreaSummary asks for more vertices.
   if (isOverMap && error?.code === 'tooFewVertices') {
-    return null;
+    return fallback;
   }
   if (error) {
     const look = INCOMPLETE_SHAPE_CODES.includes(error.code)
@@ -36,10 +36,11 @@ export function ShapeNotice({ otherZones, isOverMap = false }) {
     return <Notice {...look} message={t(`errors.${error.code}`, error)} style={style} />;
   }
   if (overlappedNames.length === 0) {
-    return null;
+    return fallback;
   }
-  const names = overlappedNames.slice(0, MAX_NAMED_ZONE_COUNT).join(', ');
-  const otherCount = overlappedNames.length - MAX_NAMED_ZONE_COUNT;
+  const nameCount = isOverMap ? 1 : MAX_NAMED_ZONE_COUNT;
+  const names = overlappedNames.slice(0, nameCount).join(', ');
+  const otherCount = overlappedNames.length - nameCount;
   return <Notice message={t(otherCount > 0 ? 'overlapMany' : 'overlap', { names, otherCount })} style={style} />;
 }
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -25,7 +25,7 @@ import {
 import { DragCursor } from './DragCursor';
 import { PivotHandles } from './PivotHandles';
 import { ToolOptions } from './ToolOptions';
-import { TracingHint } from './TracingHint';
+import { TracingMessages } from './TracingMessages';
 import { TracingToolbar } from './TracingToolbar';
 import { VertexHandles } from './VertexHandles';
 
@@ -35,8 +35,8 @@ const TOOLS_HEIGHT = SIZE.tabBar + SPACE.sm + SIZE.touchTarget;
 // Keeps the handles of a fitted shape clear of the map's buttons.
 const SHAPE_ZOOM_MARGIN = 0.8;
 
-/** The editor's map, handles and tools. `camera` is where an empty shape starts, and `notice` stands under the hint. */
-export function TracingMap({ otherZones, camera, notice }) {
+/** The editor's map, handles and tools. `camera` is where an empty shape starts. */
+export const TracingMap = memo(function TracingMap({ otherZones, camera }) {
   const { t } = useTranslation('zoneEditor');
   const dispatch = useDispatch();
   const { isTablet, insets, safeBottom } = useLayout();
@@ -88,18 +88,15 @@ export function TracingMap({ otherZones, camera, notice }) {
       <DragCursor projection={projection} placement={placement} />
     </>
   );
-  const messages = (
-    <>
-      {(fitTarget || !map.isZoomedOut || !canDraw) && (
-        <TracingHint
-          map={map}
-          hasHiddenVertices={handleLayout?.hasHiddenVertices}
-          lastFix={lastFix}
-          placement={placement}
-        />
-      )}
-      {notice}
-    </>
+  const isFindingFarm = canDraw && map.isZoomedOut && !fitTarget;
+  const messages = !isFindingFarm && (
+    <TracingMessages
+      map={map}
+      otherZones={otherZones}
+      hasHiddenVertices={handleLayout?.hasHiddenVertices}
+      lastFix={lastFix}
+      placement={placement}
+    />
   );
   const fitLabel = t(shapeTarget ? 'fitZone' : 'map:fitFarm');
 
@@ -123,7 +120,7 @@ export function TracingMap({ otherZones, camera, notice }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
