@@ -8,7 +8,7 @@ export const LABEL_LINE_HEIGHT = 1.3;
 // The mean advance of a character of Inter SemiBold, as a fraction of the font size.
 const CHARACTER_WIDTH = 0.56;
 // Each label is a native marker with its own bitmap.
-const MAX_LABEL_COUNT = 60;
+const MAX_LABEL_COUNT = 150;
 
 function cacheByZone(calculate) {
   const cache = new WeakMap();

@@ -53,7 +53,7 @@ export const TracingToolbar = memo(function TracingToolbar({ isEnabled }) {
     { icon: 'vector-difference', isAvailable: isCompleteRing(boundary), ...getToolProps('hole') },
     {
       icon: 'delete-outline',
-      label: t('actions.delete'),
+      label: t('tools.delete'),
       isAvailable: boundary.length > 0 || holes.length > 0,
       onPress: deleteSelection,
     },
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     maxWidth: 520,
     height: SIZE.tabBar,
     flexDirection: 'row',
-    padding: 5,
+    paddingHorizontal: 3,
+    paddingVertical: 6,
     borderRadius: RADIUS.pill,
     backgroundColor: PALETTE.card,
     ...ELEVATION.floating,

@@ -89,7 +89,16 @@ describe('drafts', () => {
 
 describe('halving a 10 ha zone that received 300 m³ last season', () => {
   const pump = buildPump();
-  const event = buildEvent({ zoneId: zone.id, pumpId: pump.id, start: '2025-06-15T06:00:00.000Z' });
+  // The duration and the cost are chosen so that no other figure of the report equals a depth.
+  const event = buildEvent({
+    zoneId: zone.id,
+    pumpId: pump.id,
+    start: '2025-06-15T06:00:00.000Z',
+    durationH: 2,
+    flowRateM3h: 150,
+    volumeM3: 300,
+    cost: null,
+  });
 
   async function halveZone(choice, records) {
     const app = await renderApp({ records: { zone: [zone], pump: [pump], irrigationEvent: [event], ...records } });
@@ -103,14 +112,15 @@ describe('halving a 10 ha zone that received 300 m³ last season', () => {
   }
 
   test.each([
-    ['The field has changed', '3.0'],
-    ['Correct the boundary', '6.0'],
-  ])('after "%s", last season reports %s mm', async (choice, expectedDepth) => {
+    ['The field has changed', '3.0', '6.0'],
+    ['Correct the boundary', '6.0', '3.0'],
+  ])('after "%s", last season reports %s mm, not %s', async (choice, expectedDepth, otherDepth) => {
     await halveZone(choice);
     await openTab('Reports');
     await pressButton(/This season/);
     await pressControl('radio', /Last season/);
-    expect(await screen.findAllByText(new RegExp(`^${expectedDepth}`))).not.toHaveLength(0);
+    expect(await screen.findAllByText(expectedDepth, { exact: false })).not.toHaveLength(0);
+    expect(screen.queryAllByText(otherDepth, { exact: false })).toHaveLength(0);
   });
 
   test('"The field has changed" archives the zone and creates another', async () => {
