@@ -3,12 +3,12 @@ import { validatePhoto } from '../../../domain/validation/photo';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { reportError } from '../../../services/crashReporting/reportError';
-import { addPickedPhoto } from '../../../services/database/photoRepository';
+import { storePickedPhoto } from '../../../services/photos/storePickedPhoto';
 
 /** `pickPhoto` opens the picker, stores the image and calls `onPicked(photoId)`. `error` is `{ code, ...params }`. */
 export function usePhotoPicker(onPicked) {
-  const { photos, randomUUID, crashReporter } = useAdapters();
-  const { database, photoStore } = useAccount();
+  const { photos, crashReporter } = useAdapters();
+  const account = useAccount();
 
   async function pickAndStorePhoto() {
     const photo = await photos.pickPhoto();
@@ -16,11 +16,7 @@ export function usePhotoPicker(onPicked) {
     if (!photo || validationError) {
       return { validationError };
     }
-    const photoId = randomUUID();
-    // The row comes first, so that the cleanup of unused photos knows of every file.
-    await database.runTransaction((transaction) => addPickedPhoto(transaction, photoId));
-    await photoStore.writeFile(photoId, await photo.readBytes());
-    return { photoId };
+    return { photoId: await storePickedPhoto(account, await photo.readBytes()) };
   }
 
   const { mutate, data, isPending, isError } = useMutation({
