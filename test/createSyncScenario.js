@@ -29,14 +29,16 @@ export async function createSyncScenario() {
     return response;
   }
 
-  async function openDevice({ clockOffsetMs = 0, onExpire } = {}) {
+  async function openDevice({ clockOffsetMs = 0, isSynced = true, onExpire } = {}) {
     const device = await openTestDevice({
       adapters: createFakeAdapters({ api: { ...api, fetch } }),
       session: api.createSession(),
       getNowMs: () => Date.now() + clockOffsetMs,
       onExpire,
     });
-    await device.runSync();
+    if (isSynced) {
+      await device.runSync();
+    }
     return device;
   }
 

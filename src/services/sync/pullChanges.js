@@ -1,5 +1,6 @@
 import { enqueueChanges } from '../database/pendingChangeRepository';
 import { parseRow } from '../database/rows';
+import { restoreSuspendedIndexes, suspendEventIndexes } from '../database/suspendedIndexes';
 import { saveNotice } from '../database/syncNoticeRepository';
 import { getSyncState, saveLastPulledAt, saveLastSyncedAt } from '../database/syncStateRepository';
 import { TABLE_NAMES, TABLES } from '../database/tables';
@@ -36,9 +37,14 @@ function estimateClockOffsetMs(serverTimeMs, requestTimeMs, responseTimeMs) {
 }
 
 async function applyPage(transaction, { changes, pulledAt, hasMore }, since) {
+  const { lastPulledAt, lastSyncedAt } = await getSyncState(transaction);
   // "Send everything again" can clear the cursor while a page is in flight.
-  if ((await getSyncState(transaction)).lastPulledAt !== since) {
+  if (lastPulledAt !== since) {
     return false;
+  }
+  // No screen reads events until the first sync is complete.
+  if (lastSyncedAt === null && hasMore) {
+    await suspendEventIndexes(transaction);
   }
   for (const table of TABLE_NAMES.filter((name) => changes[name].length > 0)) {
     await reconcileLocalRows(transaction, table, changes[table]);
@@ -46,6 +52,7 @@ async function applyPage(transaction, { changes, pulledAt, hasMore }, since) {
   }
   await saveLastPulledAt(transaction, pulledAt);
   if (!hasMore) {
+    await restoreSuspendedIndexes(transaction);
     await saveLastSyncedAt(transaction, new Date(transaction.context.getNowMs()).toISOString());
   }
   return true;

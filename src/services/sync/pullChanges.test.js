@@ -1,3 +1,4 @@
+import { DatabaseSync } from 'node:sqlite';
 import { buildZone } from '../../../test/builders';
 import { createSyncScenario } from '../../../test/createSyncScenario';
 import { getSyncState } from '../database/syncStateRepository';
@@ -87,4 +88,39 @@ test('an app suspended during a request does not mistake the delay for a wrong c
   await device.runSync(onPage);
 
   expect(onPage).toHaveBeenCalledWith({ rowCount: 0, clockOffsetMs: 0 });
+});
+
+describe('a first sync of several pages', () => {
+  const readSchema = ({ database }) => database.getAll('SELECT sql FROM sqlite_schema ORDER BY name');
+
+  async function openNewDevice(eventCount) {
+    const scenario = await createSyncScenario();
+    scenario.api.putRecords({ irrigationEvent: Array.from({ length: eventCount }, () => scenario.buildZoneEvent()) });
+    return { ...scenario, newDevice: await scenario.openDevice({ isSynced: false }) };
+  }
+
+  test('ends with every index in place', async () => {
+    const { device, newDevice } = await openNewDevice(2100);
+    await newDevice.runSync();
+    expect(await readSchema(newDevice)).toEqual(await readSchema(device));
+  });
+
+  test('has every index in place after an interruption and a restart', async () => {
+    const { api, device, newDevice, beforeNextResponse } = await openNewDevice(1100);
+    beforeNextResponse('/sync/pull', () => api.dropRequests());
+    await expect(newDevice.runSync()).rejects.toThrow();
+
+    expect(await readSchema(await newDevice.restart())).toEqual(await readSchema(device));
+  });
+
+  test('runs fewer than 10 statements for a page of 1,000 events', async () => {
+    const { newDevice } = await openNewDevice(2100);
+    const prepare = jest.spyOn(DatabaseSync.prototype, 'prepare');
+    const statementCounts = [];
+
+    await newDevice.runSync(() => statementCounts.push(prepare.mock.calls.length));
+
+    expect(statementCounts[1]).toBeGreaterThan(statementCounts[0]);
+    expect(statementCounts[1]).toBeLessThan(statementCounts[0] + 10);
+  });
 });

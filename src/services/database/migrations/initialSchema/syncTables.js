@@ -38,4 +38,6 @@ export const SYNC_TABLES = `
     last_synced_at TEXT
   );
   INSERT INTO sync_state (id) VALUES (1);
+
+  CREATE TABLE suspended_index (sql TEXT NOT NULL);
 `;
