@@ -5,12 +5,12 @@ import { renderApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton } from '../../../test/userActions';
 
 test('a notice says that the server renamed a pump, until it is dismissed', async () => {
-  const { api, adapters } = await renderApp();
+  const { api, adapters } = await renderApp({ records: buildRecordingFarm() });
   await act(() => adapters.network.setOnline(false));
   api.putRecords({ pump: [buildPump({ name: 'Bore' })] });
   await openTab('Pumps');
-  await pressButton('Add pump');
-  await enterText('Name', 'Bore');
+  await pressButton('Add a pump');
+  await enterText('Pump name', 'Bore');
   await enterText('Flow rate', '100');
   await pressButton('Save pump');
   await act(() => adapters.network.setOnline(true));
