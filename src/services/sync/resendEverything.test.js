@@ -1,4 +1,5 @@
 import { createSyncScenario, INVALID_TEXT } from '../../../test/createSyncScenario';
+import { addPickedPhoto, getPhotoStatus, setPhotoStatus } from '../database/photoRepository';
 import { getSyncState } from '../database/syncStateRepository';
 
 const listPushedRecords = (api) =>
@@ -25,6 +26,18 @@ test('a table of more than one page is queued completely', async () => {
   await device.resendEverything();
 
   expect(await device.countQueuedRecords()).toBe(1004);
+});
+
+test('an uploaded photo becomes pending again', async () => {
+  const { device } = await createSyncScenario();
+  await device.database.runTransaction(async (transaction) => {
+    await addPickedPhoto(transaction, 'photo-1');
+    await setPhotoStatus(transaction, 'photo-1', 'uploaded');
+  });
+
+  await device.resendEverything();
+
+  expect(await getPhotoStatus(device.database, 'photo-1')).toBe('pending');
 });
 
 test('superseded results raise no notice', async () => {

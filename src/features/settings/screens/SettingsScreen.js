@@ -4,6 +4,7 @@ import { Page } from '../../../components/common/Page';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SPACE } from '../../../constants/metrics';
 import { useLayout } from '../../../hooks/useLayout';
+import { SyncSummaryCard } from '../../sync/components/SyncSummaryCard';
 import { AccountSection } from '../components/AccountSection';
 import { DeviceUserRow } from '../components/DeviceUserRow';
 import { FarmSection } from '../components/FarmSection';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
   return (
     <Page title={t('tabs.settings')} icon="cog">
       <ScrollContent contentStyle={[styles.stack, styles.content]}>
+        <SyncSummaryCard />
         <View style={[styles.stack, isTablet && styles.row]}>
           <View style={columnStyle}>
             <FarmSection />

@@ -8,7 +8,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { usePumps } from '../../pumps/hooks/usePumps';
 
 /** One of the two events of a run that was stopped twice, with the button that keeps it. */
-export function StopVersionCard({ heading, event, action, style }) {
+export function StopVersionCard({ heading, event, action }) {
   const { t } = useTranslation('sync');
   const { formatDayAndTime, formatDuration, formatMoney, formatNumber, formatVolume } = useFormatters();
   const { data: pumps = [] } = usePumps();
@@ -30,7 +30,7 @@ export function StopVersionCard({ heading, event, action, style }) {
   ].map((parts) => parts.filter(Boolean).join(' · '));
 
   return (
-    <Surface style={[styles.card, style]}>
+    <Surface style={styles.card}>
       <View style={styles.header}>
         <AppText role="heading" variant="bodyStrong">
           {heading}
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  details: { flexGrow: 1, marginBottom: SPACE.xs },
+  details: { marginBottom: SPACE.xs },
 });

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
     backgroundColor: PALETTE.card,
     ...ELEVATION.floating,
