@@ -9,7 +9,9 @@ async function recordEvent(page) {
   await page.getByRole('button', { name: 'Save event' }).click();
 }
 
-test('acceptance 10: an event added offline is sent on reconnect and appears on a second device', async ({ openDevice }) => {
+test('acceptance 10: an event added offline is sent on reconnect and appears on a second device', async ({
+  openDevice,
+}) => {
   const account = await createAccount(buildRecordingFarm());
   const { page, context } = await openDevice({ account, viewport: PHONE });
   const { page: secondPage } = await openDevice({ account });
@@ -26,7 +28,9 @@ test('acceptance 10: an event added offline is sent on reconnect and appears on 
   await expect(secondPage.getByRole('button', { name: /^North Block, 300 m³/ })).toBeVisible();
 });
 
-test('an event from a device whose clock is a day ahead is rejected, and the clock is named', async ({ openDevice }) => {
+test('an event from a device whose clock is a day ahead is rejected, and the clock is named', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({ account: await createAccount(buildRecordingFarm()) });
   await page.clock.setSystemTime(Date.now() + DAY_MS);
 
