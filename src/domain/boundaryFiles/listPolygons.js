@@ -1,6 +1,6 @@
 import { calculateDistanceM } from '../geometry/pivot';
 import { isValidVertex, removeDuplicateVertices, wrapLongitude } from '../geometry/ring';
-import { createTransform } from './coordinateSystems';
+import { loadReprojection } from './libraries';
 
 /**
  * @typedef {object} Layer
@@ -13,8 +13,12 @@ const MAX_CLOSING_GAP_M = 5;
 
 const INVALID_VERTEX = { lat: NaN, lng: NaN };
 
+function parseCoordinate(value) {
+  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+}
+
 function createPositionConverter(crsDefinition) {
-  const transform = crsDefinition ? createTransform(crsDefinition) : (point) => point;
+  const transform = crsDefinition ? loadReprojection().createTransform(crsDefinition) : (point) => point;
   return (position) => {
     const point = [parseCoordinate(position[0]), parseCoordinate(position[1])];
     if (!point.every(Number.isFinite)) {
@@ -24,10 +28,6 @@ function createPositionConverter(crsDefinition) {
     // Some files continue past 180° to cross the antimeridian.
     return { lat, lng: Math.abs(lng) <= 360 ? wrapLongitude(lng) : lng };
   };
-}
-
-function parseCoordinate(value) {
-  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
 }
 
 function isClosedPath(positions, convertPosition) {

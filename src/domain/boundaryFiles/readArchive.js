@@ -1,3 +1,4 @@
+import { buf as calculateCrc32 } from 'crc-32';
 import { MAX_UNPACKED_BYTES, MEGABYTE } from '../limits';
 import { BoundaryFileError, convertErrors } from './BoundaryFileError';
 import { loadFflate } from './libraries';
@@ -7,6 +8,8 @@ import { readShapefile } from './readShapefile';
 
 const BOUNDARY_ENTRY_PATTERN = /\.(shp|dbf|prj|cpg|kml|geojson|json)$/i;
 const MACOS_METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
+
+const DIRECTORY_HEADER = { firstByte: 0x50, signature: 0x504b0102, checksumOffset: 16, length: 46 };
 
 function unzipEntries(bytes, filter) {
   const { unzipSync } = loadFflate();
@@ -23,6 +26,20 @@ function calculateUnpackedSize(bytes) {
   return byteCount;
 }
 
+// fflate neither verifies nor exposes checksums, and most damaged entries still inflate, to wrong coordinates.
+// A signature that occurs in compressed data by chance only adds an unused value.
+function readChecksums(bytes) {
+  const { firstByte, signature, checksumOffset, length } = DIRECTORY_HEADER;
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const checksums = new Set();
+  for (let offset = bytes.indexOf(firstByte); offset !== -1; offset = bytes.indexOf(firstByte, offset + 1)) {
+    if (offset + length <= bytes.length && view.getUint32(offset) === signature) {
+      checksums.add(view.getInt32(offset + checksumOffset, true));
+    }
+  }
+  return checksums;
+}
+
 /** Returns a Map from lower-case path to bytes, because one shapefile's components can differ in case. */
 function unpackBoundaryEntries(bytes) {
   if (calculateUnpackedSize(bytes) > MAX_UNPACKED_BYTES) {
@@ -30,6 +47,10 @@ function unpackBoundaryEntries(bytes) {
   }
   const isBoundaryEntry = ({ name }) => BOUNDARY_ENTRY_PATTERN.test(name) && !MACOS_METADATA_PATTERN.test(name);
   const entries = Object.entries(unzipEntries(bytes, isBoundaryEntry));
+  const checksums = readChecksums(bytes);
+  if (entries.some(([, entryBytes]) => !checksums.has(calculateCrc32(entryBytes)))) {
+    throw new BoundaryFileError('damagedArchive');
+  }
   return new Map(entries.map(([path, entryBytes]) => [path.toLowerCase(), entryBytes]));
 }
 

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import {
   buildFeature,
   buildKmlDocument,
@@ -7,6 +8,7 @@ import {
   encodeDbf,
   encodeGeoJson,
   encodeShp,
+  encodeText,
   WGS84_PRJ,
 } from '../../../test/boundaryFiles';
 import { buildSquare } from '../../../test/shapes';
@@ -98,6 +100,12 @@ test.each([
 test('a truncated archive is refused as damaged', async () => {
   const bytes = encodeArchive(SHAPEFILE).subarray(0, 200);
   await expect(parseBoundaryFile('farm.zip', bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
+});
+
+test('an archive with one changed byte is refused as damaged', async () => {
+  const bytes = Buffer.from(zipSync({ 'doc.kml': encodeText(buildKml('North')) }, { level: 0 }));
+  bytes.write('147', bytes.indexOf('146'));
+  await expect(parseBoundaryFile('farm.kmz', bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
 });
 
 test('an archive whose entries total over 50 MB is refused', async () => {

@@ -20,6 +20,6 @@ function listFeatures(geoJson) {
 
 /** @returns {import('./listPolygons').Layer} */
 export function readGeoJson(bytes) {
-  const geoJson = convertErrors('damagedFile', () => JSON.parse(decodeText(bytes)));
+  const geoJson = convertErrors('invalidJson', () => JSON.parse(decodeText(bytes)));
   return { features: listFeatures(geoJson), crsDefinition: findCrsDefinition(geoJson.crs) };
 }

@@ -90,8 +90,8 @@ test.each([
   await expect(parseGeoJson(geoJson)).rejects.toMatchObject({ code });
 });
 
-test.each(['', '{"type": "Feature'])('the text %j is refused as damaged', async (text) => {
-  await expect(parseText(text)).rejects.toMatchObject({ code: 'damagedFile' });
+test.each(['', '{"type": "Feature'])('the text %j is refused as invalid JSON', async (text) => {
+  await expect(parseText(text)).rejects.toMatchObject({ code: 'invalidJson' });
 });
 
 test('UTF-16 text is refused with its encoding as the cause', async () => {

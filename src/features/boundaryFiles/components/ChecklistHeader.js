@@ -3,11 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { SelectField } from '../../../components/common/SelectField';
 import { SPACE } from '../../../constants/metrics';
+import { useLayout } from '../../../hooks/useLayout';
 import { SkippedParcelsNotice } from './SkippedParcelsNotice';
+
+const MIN_PICKER_WIDTH = 150;
 
 /** `checklist` is the result of useImportRows. */
 export function ChecklistHeader({ checklist, skippedParcels }) {
   const { t } = useTranslation('boundaryFiles');
+  const { fontScale } = useLayout();
+  const pickerStyle = { flexGrow: 1, flexBasis: MIN_PICKER_WIDTH * fontScale, maxWidth: '100%' };
   const { rows, attributes } = checklist;
   const areAllSelected = rows.every((row) => row.isSelected);
   const attributeOptions = attributes.map(({ attribute, sampleValue }) => ({
@@ -25,14 +30,14 @@ export function ChecklistHeader({ checklist, skippedParcels }) {
             options={[{ value: null, label: t('attributes.numbered') }, ...attributeOptions]}
             value={checklist.nameAttribute}
             onChange={checklist.setNameAttribute}
-            style={styles.picker}
+            style={pickerStyle}
           />
           <SelectField
             label={t('attributes.crop')}
             options={[{ value: null, label: t('attributes.noCrop') }, ...attributeOptions]}
             value={checklist.cropAttribute}
             onChange={checklist.setCropAttribute}
-            style={styles.picker}
+            style={pickerStyle}
           />
         </View>
       )}
@@ -50,6 +55,5 @@ export function ChecklistHeader({ checklist, skippedParcels }) {
 
 const styles = StyleSheet.create({
   header: { padding: SPACE.lg, gap: SPACE.lg },
-  pickers: { flexDirection: 'row', gap: SPACE.md },
-  picker: { flex: 1 },
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
 });

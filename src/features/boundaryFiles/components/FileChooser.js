@@ -47,7 +47,7 @@ export function FileChooser({ file }) {
             <EmptyState
               icon="file-alert-outline"
               tone="error"
-              title={fileName ? t('chooser.fileFailed', { fileName }) : t('chooser.pickerFailed')}
+              title={t('chooser.fileFailed')}
               message={t(`fileErrors.${error.code}`, error.params)}
               style={styles.heading}
             />
@@ -63,6 +63,11 @@ export function FileChooser({ file }) {
         {content ? <SkippedParcelsNotice skippedParcels={content.skippedParcels} /> : <FormatList />}
       </ScrollContent>
       <PageFooter>
+        {Boolean(error && fileName) && (
+          <AppText variant="detail" color="textMuted" align="center" numberOfLines={2}>
+            {t('chooser.chosenFile', { fileName })}
+          </AppText>
+        )}
         {file.isReading ? (
           <ProgressStatus label={t('chooser.reading', { fileName })} fraction={file.progressFraction} />
         ) : (
