@@ -3,13 +3,21 @@ import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
 import { PageFooter } from '../../../components/common/PageFooter';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useProgress } from '../hooks/useProgress';
 import { ProgressStatus } from './ProgressStatus';
 
-export function ImportFooter({ selectedRows, isSaving, progressFraction, onSave }) {
+/** Holds the progress of the save, so that an update renders neither the map nor the list. */
+export function ImportFooter({ selectedRows, isSaving, onSave }) {
   const { t } = useTranslation('boundaryFiles');
   const { formatArea } = useFormatters();
+  const { progressFraction, startProgress, reportProgress } = useProgress();
   const count = selectedRows.length;
   const area = formatArea(selectedRows.reduce((sum, row) => sum + row.areaHa, 0));
+
+  function startSave() {
+    startProgress();
+    onSave(reportProgress);
+  }
 
   return (
     <PageFooter>
@@ -24,7 +32,7 @@ export function ImportFooter({ selectedRows, isSaving, progressFraction, onSave 
         <ActionButton
           label={count === 0 ? t('title') : t('save', { count, area })}
           isDisabled={count === 0}
-          onPress={onSave}
+          onPress={startSave}
         />
       )}
     </PageFooter>

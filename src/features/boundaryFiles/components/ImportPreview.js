@@ -24,7 +24,7 @@ export function ImportPreview({ file, zones, onClose }) {
   const { t } = useTranslation('boundaryFiles');
   const { isTablet } = useLayout();
   const checklist = useImportRows(file.content.candidates, zones);
-  const { importRows, isSaving, progressFraction } = useZoneImport();
+  const { importRows, isSaving } = useZoneImport();
   const disableGuard = useDiscardGuard(checklist.hasChanges && !isSaving);
   const [highlightedId, setHighlightedId] = useState(null);
   const [renamedRow, setRenamedRow] = useState(null);
@@ -44,13 +44,13 @@ export function ImportPreview({ file, zones, onClose }) {
     listRef.current.scrollToIndex({ index: rows.indexOf(row), animated: true, viewPosition: 0.5 });
   }
 
-  function saveSelectedRows() {
-    importRows(selectedRows, {
-      onSuccess() {
-        disableGuard();
-        onClose();
-      },
-    });
+  function closeAfterSave() {
+    disableGuard();
+    onClose();
+  }
+
+  function saveSelectedRows(onProgress) {
+    importRows({ rows: selectedRows, onProgress }, { onSuccess: closeAfterSave });
   }
 
   const map = (
@@ -89,12 +89,7 @@ export function ImportPreview({ file, zones, onClose }) {
           )}
         />
       </View>
-      <ImportFooter
-        selectedRows={selectedRows}
-        isSaving={isSaving}
-        progressFraction={progressFraction}
-        onSave={saveSelectedRows}
-      />
+      <ImportFooter selectedRows={selectedRows} isSaving={isSaving} onSave={saveSelectedRows} />
     </Page>
   );
 
