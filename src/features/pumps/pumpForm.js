@@ -1,6 +1,6 @@
 // Converts between a pump and Pump Editor's values. `format` is `{ currency, decimalSeparator }`.
 import { convertFlowFromM3h, convertFlowToM3h } from '../../domain/flowUnits';
-import { toMajorUnits, toMinorUnits } from '../../domain/money';
+import { getCurrencyExponent, toMajorUnits, toMinorUnits } from '../../domain/money';
 import { formatDecimalInput, parseNumberField, roundTo } from '../../domain/numbers';
 
 const FLOW_RATE_DECIMALS = 4;
@@ -22,17 +22,23 @@ function formatFlowRateInput({ flowRateM3h }, flowUnit, { decimalSeparator }) {
   return formatDecimalInput(roundTo(convertFlowFromM3h(flowRateM3h, flowUnit), FLOW_RATE_DECIMALS), decimalSeparator);
 }
 
+function formatCostInput({ costPerHour }, { currency, decimalSeparator }) {
+  if (costPerHour === null) {
+    return '';
+  }
+  return toMajorUnits(costPerHour, currency).toFixed(getCurrencyExponent(currency)).replace('.', decimalSeparator);
+}
+
 function isFlowRateEdited(values, pump, format) {
   return values.flowRate !== formatFlowRateInput(pump, values.flowUnit, format);
 }
 
 export function buildPumpValues(pump, format) {
-  const costPerHour = pump.costPerHour === null ? null : toMajorUnits(pump.costPerHour, format.currency);
   return {
     name: pump.name,
     flowRate: formatFlowRateInput(pump, pump.flowUnit, format),
     flowUnit: pump.flowUnit,
-    costPerHour: formatDecimalInput(costPerHour, format.decimalSeparator),
+    costPerHour: formatCostInput(pump, format),
     meterFactorM3: pump.meterFactorM3,
     waterSourceId: pump.waterSourceId,
     notes: pump.notes,

@@ -17,7 +17,11 @@ export function ZoneSheet({ position, onChangePosition, search, onChangeSearch, 
   const { t } = useTranslation('zones');
   const { bottomInset } = useLayout();
   const { screenHeight, offsetsByPosition } = useSheetOffsets();
-  const { gesture, translateY, isSettled } = useSheetDrag({ offsetsByPosition, position, onChangePosition });
+  const { gesture, translateY, isSettled, isDisplaced } = useSheetDrag({
+    offsetsByPosition,
+    position,
+    onChangePosition,
+  });
   const { zones, depthMap } = listProps;
   const isRaised = position === 'raised';
   // At rest the sheet ends where the screen does, so that the end of the list can scroll into view.
@@ -25,7 +29,7 @@ export function ZoneSheet({ position, onChangePosition, search, onChangeSearch, 
 
   function togglePosition() {
     // The release that ends a drag can also count as a press.
-    if (isSettled) {
+    if (!isDisplaced) {
       onChangePosition(position === 'half' ? 'raised' : 'half');
     }
   }

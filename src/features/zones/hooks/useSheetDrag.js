@@ -15,6 +15,7 @@ function findNearestPosition(offsetsByPosition, offset) {
 export function useSheetDrag({ offsetsByPosition, position, onChangePosition }) {
   const targetOffset = offsetsByPosition[position];
   const [translateY] = useState(() => new Animated.Value(targetOffset));
+  // `null` from a drag or an interrupted animation until the sheet comes to rest.
   const [settledOffset, setSettledOffset] = useState(targetOffset);
   const [isDragging, setIsDragging] = useState(false);
   const isSettled = settledOffset === targetOffset;
@@ -49,5 +50,5 @@ export function useSheetDrag({ offsetsByPosition, position, onChangePosition }) 
     },
   });
 
-  return { gesture, translateY, isSettled };
+  return { gesture, translateY, isSettled, isDisplaced: settledOffset === null };
 }
