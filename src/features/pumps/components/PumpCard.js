@@ -29,27 +29,25 @@ export function PumpCard({ pump, totals, run, isSelected, onPress }) {
     >
       <IconTile name={pump.status === 'active' ? 'water-pump' : 'archive-outline'} tone={run ? 'water' : 'green'} />
       <View style={styles.body}>
-        <View style={styles.row}>
-          <AppText variant="bodyStrong" style={styles.text}>
-            {pump.name}
+        <View style={styles.identity}>
+          <AppText variant="bodyStrong">{pump.name}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {description}
           </AppText>
+          {run && (
+            <AppText variant="captionStrong" color="water">
+              {runStatus}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.usage}>
           <AppText variant="bodyStrong" color="water">
             {volume}
-          </AppText>
-        </View>
-        <View style={styles.row}>
-          <AppText variant="detail" color="textMuted" style={styles.text}>
-            {description}
           </AppText>
           <AppText variant="detail" color="textMuted">
             {hours}
           </AppText>
         </View>
-        {run && (
-          <AppText variant="captionStrong" color="water">
-            {runStatus}
-          </AppText>
-        )}
       </View>
     </Surface>
   );
@@ -66,7 +64,7 @@ const styles = StyleSheet.create({
     borderColor: PALETTE.card,
   },
   selected: { borderColor: PALETTE.green },
-  body: { flex: 1, gap: 2 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
-  text: { flexShrink: 1 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACE.sm },
+  identity: { flexGrow: 1, flexBasis: '50%', gap: 2 },
+  usage: { alignItems: 'flex-end', gap: 2 },
 });

@@ -23,7 +23,7 @@ async function openPumps(records, options) {
 
 test("a pump shows this season's volume and hours", async () => {
   await openPumps(RECORDS);
-  expect(await screen.findByRole('button', { name: /^Pump A.*450 m³ in 4\.5 h this season$/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Pump A.*450 m³, 4\.5 h this season$/ })).toBeOnTheScreen();
 });
 
 test("a pump's detail opens the Log with only its events", async () => {

@@ -4,14 +4,20 @@ import { AppText } from '../../../components/common/AppText';
 import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
+import { MAX_DEPTH_CLASS_COUNT } from '../../../domain/depthScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { DEPTH_COLORS } from '../depthColors';
 
 export function DepthLegend({ depthMap: { range, scale }, style }) {
   const { t } = useTranslation('zones');
   const { formatDateRange, formatNumber } = useFormatters();
-  const getLabel = (depthClass) =>
-    depthClass === 0 ? t('depthMap.none') : `≤ ${formatNumber(depthClass * scale.stepMm)}`;
+
+  function getLabel(depthClass) {
+    if (depthClass === MAX_DEPTH_CLASS_COUNT) {
+      return `> ${formatNumber((depthClass - 1) * scale.stepMm)}`;
+    }
+    return depthClass === 0 ? t('depthMap.none') : `≤ ${formatNumber(depthClass * scale.stepMm)}`;
+  }
 
   return (
     <Surface accessible style={[styles.legend, style]}>

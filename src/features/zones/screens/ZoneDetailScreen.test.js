@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildActiveRun, buildEvent, buildPump, buildZone } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
@@ -22,6 +23,14 @@ test.each([false, true])('pressing a zone on the map opens its detail (isTablet:
   await renderApp({ records: { zone: [zone] }, isTablet });
   await fireEvent.press(await screen.findByTestId('map'), { lat: -19.601, lng: 147.401 });
   expect(await screen.findByRole('heading', { name: 'North Block' })).toBeOnTheScreen();
+});
+
+test('the detail moves beside the map when the window widens', async () => {
+  await openZoneDetail();
+  await screen.findByRole('heading', { name: 'North Block' });
+  await act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 844, height: 390 } }));
+  await screen.findByTestId('map');
+  expect(screen.getByRole('heading', { name: 'North Block' })).toBeOnTheScreen();
 });
 
 test("the totals count only this season's events", async () => {
