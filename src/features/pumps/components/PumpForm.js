@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/common/ActionButton';
+import { ChoiceChips } from '../../../components/common/ChoiceChips';
 import { Field, FieldError } from '../../../components/common/Field';
 import { FormPage } from '../../../components/common/FormPage';
 import { FormTextField } from '../../../components/common/FormTextField';
@@ -12,7 +13,6 @@ import { METER_FACTORS_M3 } from '../../../domain/meters';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRemovalPrompts } from '../../archive/hooks/useRemovalPrompts';
 import { usePumpForm } from '../hooks/usePumpForm';
-import { ChoiceChips } from './ChoiceChips';
 import { PumpZonesField } from './PumpZonesField';
 
 const STORED_FLOW_UNIT = 'cubicMetersPerHour';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { ChoiceChips } from '../../../components/common/ChoiceChips';
 import { SPACE } from '../../../constants/metrics';
 import { GROUPINGS } from '../../../domain/reports/report';
 import { useLayout } from '../../../hooks/useLayout';
 import { groupingSelected, selectReportOptions } from '../slice/reportSlice';
-import { ChoiceChips } from './ChoiceChips';
 
 export function GroupingChips() {
   const { t } = useTranslation('reports');

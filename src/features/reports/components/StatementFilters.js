@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../../components/common/Chip';
+import { ChoiceChips } from '../../../components/common/ChoiceChips';
 import { SelectSheet } from '../../../components/common/SelectSheet';
 import { STATEMENT_UNITS } from '../../../domain/reports/statement';
 import { useLayout } from '../../../hooks/useLayout';
-import { ChoiceChips } from './ChoiceChips';
 import { RangeChip } from './RangeChip';
 
 /** `onChange` receives the changed one of `{ subjectId, rangeSelection, unit }`. */

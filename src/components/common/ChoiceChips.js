@@ -1,7 +1,7 @@
-import { Chip, ChipRow } from '../../../components/common/Chip';
+import { Chip, ChipRow } from './Chip';
 
-/** Picks one of `values`. `getLabel(value)` returns a chip's text. */
-export function ChoiceChips({ label, values, selectedValue, getLabel, onSelect }) {
+/** Picks one of `values`, each shown as the chip `getLabel(value)`. */
+export function ChoiceChips({ label, values, selectedValue, getLabel, onSelect, chipStyle, isRaised }) {
   return (
     <ChipRow role="radiogroup" aria-label={label}>
       {values.map((value) => (
@@ -9,8 +9,10 @@ export function ChoiceChips({ label, values, selectedValue, getLabel, onSelect }
           key={value}
           role="radio"
           label={getLabel(value)}
+          isRaised={isRaised}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
+          style={chipStyle}
         />
       ))}
     </ChipRow>
