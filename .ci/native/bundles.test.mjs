@@ -15,8 +15,13 @@ const EXPECTED_FONTS = [
 const outputDirectory = createTemporaryDirectory();
 const readFile = (filePath) => readFileSync(path.join(outputDirectory, filePath), 'utf8');
 
-// Metro's cache would keep the API address of an earlier export. Hermes's compiler has no build for Linux on Arm.
-runExpo(['export', '--clear', '--no-bytecode', '--source-maps', '--dump-assetmap', '--output-dir', outputDirectory]);
+// Compiling to bytecode proves that Hermes accepts every module. Its compiler has no build for Linux on Arm.
+const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+// Metro keeps its cache in TMPDIR. A private one keeps the placeholder API address out of later builds.
+runExpo(['export', ...bytecodeArguments, '--source-maps', '--dump-assetmap', '--output-dir', outputDirectory], {
+  TMPDIR: createTemporaryDirectory(),
+});
 
 const { fileMetadata } = JSON.parse(readFile('metadata.json'));
 

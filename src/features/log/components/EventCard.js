@@ -48,7 +48,7 @@ export function EventCard({ event, title, isSelected = false, onPress, style }) 
           {volume}
         </AppText>
       </View>
-      <View style={[styles.row, styles.wrappingRow]}>
+      <View style={styles.row}>
         <AppText variant="detail" color="textMuted" style={styles.shrinkingText}>
           {description}
         </AppText>
@@ -69,8 +69,7 @@ const styles = StyleSheet.create({
     borderColor: PALETTE.card,
   },
   selected: { borderColor: PALETTE.green },
-  row: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACE.sm },
-  wrappingRow: { flexWrap: 'wrap' },
-  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+  heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   shrinkingText: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function EventHeader({ event }) {
       <Surface style={styles.card}>
         {zone ? <ZoneThumbnail zone={zone} /> : <IconTile name="vector-polygon" />}
         <View style={styles.text}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="bodyStrong">
             {event.zoneName ?? t('unknownName')}
           </AppText>
           <AppText variant="detail" color="textMuted">

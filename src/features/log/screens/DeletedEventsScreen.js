@@ -20,11 +20,7 @@ export function DeletedEventsScreen({ navigation }) {
     <Page title={t('deletedEvents.title')} onBack={navigation.goBack}>
       {!query.data && <QueryFallback queries={[query]} />}
       {query.data?.length === 0 && (
-        <EmptyState
-          icon="delete-restore"
-          title={t('deletedEvents.emptyTitle')}
-          message={t('deletedEvents.emptyMessage')}
-        />
+        <EmptyState icon="history" title={t('deletedEvents.emptyTitle')} message={t('deletedEvents.emptyMessage')} />
       )}
       {query.data?.length > 0 && (
         <FlatList

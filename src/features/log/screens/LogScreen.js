@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/common/Page';
 import { QueryFallback } from '../../../components/common/QueryFallback';
@@ -22,9 +22,10 @@ export function LogScreen({ navigation, route }) {
   const days = query.data ?? [];
   const isEmpty = query.isSuccess && !query.isPlaceholderData && days.length === 0;
 
-  // The key returns the list to its top when the filters change.
+  const openEventDetail = useCallback((eventId) => navigation.navigate('EventDetail', { eventId }), [navigation]);
+
   const renderList = (listProps) => (
-    <DayList key={JSON.stringify(filters)} days={days} onEndReached={() => loadNextPage(query)} {...listProps} />
+    <DayList days={days} filters={filters} onEndReached={() => loadNextPage(query)} {...listProps} />
   );
 
   function renderContent() {
@@ -40,7 +41,7 @@ export function LogScreen({ navigation, route }) {
       );
     }
     if (!isTablet) {
-      return renderList({ onPressEvent: (eventId) => navigation.navigate('EventDetail', { eventId }) });
+      return renderList({ onPressEvent: openEventDetail });
     }
     const events = days.flatMap((day) => day.events);
     const selectedEvent = events.find(({ id }) => id === selectedEventId) ?? events[0];
@@ -56,7 +57,7 @@ export function LogScreen({ navigation, route }) {
       title={t('tabs.log')}
       icon="format-list-bulleted"
       action={{
-        icon: 'delete-restore',
+        icon: 'history',
         label: t('deletedEvents.title'),
         onPress: () => navigation.navigate('DeletedEvents'),
       }}

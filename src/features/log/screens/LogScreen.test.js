@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildFarm, buildPump, buildZone } from '../../../../test/builders';
 import { buildLogEvent, openLog } from '../../../../test/openLog';
-import { enterText, pressButton, pressControl } from '../../../../test/userActions';
+import { enterText, openTab, pressButton, pressControl } from '../../../../test/userActions';
 import { PAGE_SIZE } from '../../../services/database/logQueries';
 
 const otherZone = buildZone({ name: 'Peña' });
 const otherPump = buildPump({ name: 'River Pump' });
-const northEvent = buildLogEvent({ recordedBy: 'Tom' });
+const northEvent = buildLogEvent({ recordedBy: 'Tom', crop: 'Maize' });
 const otherEvent = buildLogEvent({
   zoneId: otherZone.id,
   pumpId: otherPump.id,
@@ -24,6 +24,13 @@ async function expectListedZones(zoneNames) {
     const cards = screen.getAllByRole('button', { name: / m³, / });
     expect(cards.map((card) => card.props.accessibilityLabel.split(',')[0])).toEqual(zoneNames);
   });
+}
+
+async function openMaizeReportRow() {
+  await openTab('Reports');
+  await pressControl('radio', 'Crop');
+  await pressButton(/^Maize/);
+  await expectListedZones(['North Block']);
 }
 
 describe('LogScreen', () => {
@@ -69,6 +76,20 @@ describe('LogScreen', () => {
     await pressControl('checkbox', optionLabel);
     await pressButton('Done');
     await expectListedZones(['North Block']);
+  });
+
+  test('removes the crop filter that a report row set', async () => {
+    await openTwoEventLog();
+    await openMaizeReportRow();
+    await pressButton('Remove filter: Maize');
+    await expectListedZones(['Peña', 'North Block']);
+  });
+
+  test('removes the date filter that a report row set', async () => {
+    await openLog([northEvent, buildLogEvent({ crop: 'Maize', start: '2024-01-15T06:00:00.000Z' })]);
+    await openMaizeReportRow();
+    await pressButton('Remove filter: Jan 1, 2026 – Dec 31, 2026');
+    await expectListedZones(['North Block', 'North Block']);
   });
 
   test('clears a search without a match', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { Touchable } from '../../../components/common/Touchable';
-import { RADIUS, SPACE } from '../../../constants/metrics';
+import { RADIUS, SIZE, SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
 import { usePhotoStatus } from '../hooks/usePhotoStatus';
 import { usePhotoUri } from '../hooks/usePhotoUri';
@@ -34,6 +34,6 @@ export function PhotoPreview({ photoId }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACE.sm },
-  frame: { width: 240, maxWidth: '100%', height: 160 },
+  frame: { width: '100%', maxWidth: SIZE.maxSheetWidth, aspectRatio: 2 },
   image: { width: '100%', height: '100%', borderRadius: RADIUS.control, backgroundColor: PALETTE.canvas },
 });

@@ -63,6 +63,7 @@ function ScrollingImage({ uri, label, scale }) {
     >
       <ScrollView
         horizontal
+        tabIndex={0}
         ref={horizontalRef}
         onContentSizeChange={() => horizontalRef.current?.scrollTo({ x: centerOffset.x, animated: false })}
       >
