@@ -1,6 +1,7 @@
 from unittest.mock import patch
 
 import pytest
+from django.db import transaction
 from kombu.exceptions import OperationalError
 from PIL import ExifTags, Image
 
@@ -54,6 +55,17 @@ def test_repeated_upload_stores_no_second_copy(device, photo_id, media_root):
 
     assert response.status_code == 204
     assert set(media_root.rglob("*.jpg")) == stored_paths
+
+
+def test_retry_after_rollback_leaves_no_orphaned_file(device, media_root):
+    photo_id = create_id()
+    with transaction.atomic():
+        device.upload_photo(photo_id, build_image())
+        transaction.set_rollback(True)
+
+    device.upload_photo(photo_id, build_image())
+
+    assert len(list(media_root.glob("photos/*"))) == 1
 
 
 def test_succeeds_when_broker_is_unreachable(device):
