@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildZoneFromRow } from '../../../domain/boundaryFiles/importRows';
 import { mapWithProgress } from '../../../domain/boundaryFiles/mapWithProgress';
@@ -6,20 +7,35 @@ import { useToast } from '../../../hooks/useToast';
 import { isConflictError } from '../../../services/database/ConflictError';
 import { saveZone } from '../../../services/database/zoneRepository';
 
+function saveRows(transaction, { rows, onProgress }) {
+  return mapWithProgress(rows, (row) => saveZone(transaction, buildZoneFromRow(row)), onProgress);
+}
+
 /** `importRows({ rows, onProgress }, { onSuccess })` saves every row as a zone, or none. */
 export function useZoneImport() {
   const { t } = useTranslation('boundaryFiles');
   const { showSuccess, showError } = useToast();
+  // A second tap can arrive before the render that removes the button.
+  const hasStarted = useRef(false);
 
-  const mutation = useDatabaseMutation(
-    (transaction, { rows, onProgress }) =>
-      mapWithProgress(rows, (row) => saveZone(transaction, buildZoneFromRow(row)), onProgress),
-    {
-      gcTime: 0,
-      isExpectedError: isConflictError,
-      onSuccess: (zones) => showSuccess(t('imported', { count: zones.length })),
-      onError: (error) => isConflictError(error) && showError(t('nameConflict')),
+  const mutation = useDatabaseMutation(saveRows, {
+    gcTime: 0,
+    isExpectedError: isConflictError,
+    onSuccess: (zones) => showSuccess(t('imported', { count: zones.length })),
+    onError(error) {
+      hasStarted.current = false;
+      if (isConflictError(error)) {
+        showError(t('nameConflict'));
+      }
     },
-  );
-  return { importRows: mutation.mutate, isSaving: mutation.isPending || mutation.isSuccess };
+  });
+
+  function importRows(input, options) {
+    if (!hasStarted.current) {
+      hasStarted.current = true;
+      mutation.mutate(input, options);
+    }
+  }
+
+  return { importRows, isSaving: mutation.isPending || mutation.isSuccess };
 }
