@@ -19,7 +19,7 @@ export function FigureCard({ row, columns, isTotal = false, onPress }) {
         <AppText variant="bodyStrong" style={styles.name}>
           {row.name}
         </AppText>
-        <View>
+        <View style={styles.volume}>
           <AppText variant="bodyStrong" color="water" align="right">{`${volume.text} m³`}</AppText>
           {Boolean(volume.change) && (
             <AppText variant="caption" color="textMuted" align="right">
@@ -55,8 +55,9 @@ export function FigureCard({ row, columns, isTotal = false, onPress }) {
 const styles = StyleSheet.create({
   card: { marginTop: SPACE.sm, paddingVertical: SPACE.md, gap: SPACE.sm },
   total: { backgroundColor: PALETTE.greenTint },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   name: { flexShrink: 1 },
+  volume: { flexGrow: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginRight: -SPACE.sm },
   figure: { paddingRight: SPACE.sm },
 });

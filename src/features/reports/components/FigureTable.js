@@ -21,7 +21,9 @@ export function FigureTable({ table, width, reservedHeight, sort, onSort, onPres
     <ScrollView horizontal persistentScrollbar scrollEnabled={layout.minWidth > width} style={styles.fitted}>
       <View style={{ width: Math.max(width, layout.minWidth) }}>
         <FigureTableHeader table={table} layout={layout} sort={sort} onSort={onSort} />
+        {/* The key returns the list to its first row after a new sort or grouping. */}
         <FlatList
+          key={JSON.stringify([table.nameHeading, sort])}
           data={table.rows}
           keyExtractor={(_, index) => String(index)}
           renderItem={({ item }) => (
@@ -29,7 +31,8 @@ export function FigureTable({ table, width, reservedHeight, sort, onSort, onPres
           )}
           nestedScrollEnabled
           persistentScrollbar
-          initialNumToRender={16}
+          initialNumToRender={12}
+          windowSize={9}
           tabIndex={0}
           style={[styles.fitted, { maxHeight: maxRowsHeight }]}
         />

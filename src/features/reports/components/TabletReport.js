@@ -1,8 +1,11 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
+import { useLayout } from '../../../hooks/useLayout';
+import { estimateTableLayout } from '../tableLayout';
 import { ChartCard } from './ChartCard';
 import { FigureTable } from './FigureTable';
 import { GroupingChips } from './GroupingChips';
@@ -17,11 +20,23 @@ const CHART_WIDTH_FRACTION = 0.36;
 // The height of everything but the table's rows. Where there is more, as with many water sources, the page scrolls.
 const RESERVED_HEIGHTS = { twoColumns: 504, oneColumn: 940 };
 
+function canFitBesideChart(table, contentWidth, fontScale) {
+  const tableWidth = contentWidth * (1 - CHART_WIDTH_FRACTION) - SPACE.md - 2 * SPACE.lg;
+  return (
+    contentWidth >= MIN_TWO_COLUMN_WIDTH && estimateTableLayout(table, tableWidth, fontScale).minWidth <= tableWidth
+  );
+}
+
 /** The table stands beside the chart, or above it where the two would not fit. */
 export function TabletReport({ query, report, exportAction, ...tableProps }) {
   const { t } = useTranslation('reports');
   const contentWidth = useTabletContentWidth();
-  const hasTwoColumns = contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const { fontScale } = useLayout();
+  const { table } = tableProps;
+  const hasTwoColumns = useMemo(
+    () => Boolean(table) && canFitBesideChart(table, contentWidth, fontScale),
+    [table, contentWidth, fontScale],
+  );
   const chartWidth = hasTwoColumns ? Math.round(contentWidth * CHART_WIDTH_FRACTION) : contentWidth;
   const tableCardWidth = hasTwoColumns ? contentWidth - chartWidth - SPACE.md : contentWidth;
   const reservedHeight = hasTwoColumns ? RESERVED_HEIGHTS.twoColumns : RESERVED_HEIGHTS.oneColumn;

@@ -22,14 +22,16 @@ export function AllocationMeter({ usage }) {
 
   return (
     <View style={styles.meter}>
-      <View style={styles.header}>
+      <View style={styles.row}>
         <AppText variant="bodyStrong" style={styles.name}>
           {waterSource.name}
         </AppText>
-        {level !== 'normal' && <Icon name="alert-outline" color={tone} size={18} />}
-        <AppText variant="detail" color={level === 'normal' ? 'textMuted' : tone}>
-          {t(hasAllocation ? remainderKey : 'usage.noAllocation', values)}
-        </AppText>
+        <View style={styles.row}>
+          {level !== 'normal' && <Icon name="alert-outline" color={tone} size={18} />}
+          <AppText variant="detail" color={level === 'normal' ? 'textMuted' : tone}>
+            {t(hasAllocation ? remainderKey : 'usage.noAllocation', values)}
+          </AppText>
+        </View>
       </View>
       {hasAllocation && (
         <ProgressBar label={t('usage.progress')} fraction={usedM3 > 0 ? usedM3 / allocationM3 : 0} tone={tone} />
@@ -43,6 +45,6 @@ export function AllocationMeter({ usage }) {
 
 const styles = StyleSheet.create({
   meter: { gap: SPACE.xs },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   name: { flexGrow: 1, flexShrink: 1 },
 });
