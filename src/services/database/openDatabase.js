@@ -1,6 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { applyMigrations } from './migrations';
 
+// SQLite's default of 2 MiB is smaller than one index over 50,000 events.
+const PAGE_CACHE_KIB = 16 * 1024;
+
 /**
  * Opens and migrates an account's database. One mutex serializes all access, because expo-sqlite runs every statement
  * of a connection inside whichever transaction is open. The mutex is not reentrant: a `runTransaction` callback must
@@ -39,7 +42,7 @@ export async function openDatabase(sqlite, fileName, context) {
     return result;
   }
 
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await connection.execAsync(`PRAGMA journal_mode = WAL; PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await runTransaction(applyMigrations);
 
   return {

@@ -24,11 +24,11 @@ export async function resendEverything(transaction) {
 }
 
 async function enqueueRows(transaction, table) {
-  const sql = `SELECT * FROM ${TABLES[table].sqlName} WHERE id > ? ORDER BY id LIMIT ${PAGE_SIZE}`;
-  let rows = await transaction.getAll(sql, ['']);
+  const sql = `SELECT rowid, * FROM ${TABLES[table].sqlName} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_SIZE}`;
+  let rows = await transaction.getAll(sql, [0]);
   while (rows.length > 0) {
     const records = rows.map((row) => parseRow(table, row));
     await enqueueChanges(transaction, table, records, 'resend');
-    rows = await transaction.getAll(sql, [rows.at(-1).id]);
+    rows = await transaction.getAll(sql, [rows.at(-1).rowid]);
   }
 }

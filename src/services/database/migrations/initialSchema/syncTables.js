@@ -13,6 +13,7 @@ export const SYNC_TABLES = `
   CREATE INDEX pending_change_by_record ON pending_change (table_name, record_id);
   CREATE INDEX pending_change_in_push_order ON pending_change (table_name, sequence) WHERE errors IS NULL;
   CREATE INDEX pending_change_rejected ON pending_change (sequence) WHERE errors IS NOT NULL;
+  CREATE INDEX pending_change_unsent ON pending_change (table_name, sequence) WHERE kind != 'resend' OR errors IS NOT NULL;
 
   -- The newest server version of each row that has a queued change.
   CREATE TABLE server_record (
