@@ -7,3 +7,7 @@ test('calculateDepthMm gives 3 mm for 300 m³ on 10 ha', () => {
 test('calculateDepthMm returns null for an area of 0', () => {
   expect(calculateDepthMm(300, 0)).toBeNull();
 });
+
+test('calculateDepthMm gives exactly 1.25 mm for 343 m³ on 27.44 ha, which then rounds up', () => {
+  expect(calculateDepthMm(343, 27.44)).toBe(1.25);
+});

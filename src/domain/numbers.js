@@ -6,6 +6,8 @@ const LAKH_GROUPED = /^[1-9]\d?(,\d{2})+,\d{3}(\.\d*)?$/;
 const SPACE_GROUPED = /^\d{1,3}(\s\d{3})+([.,]\d*)?$/;
 const UNGROUPED = /^(\d+([.,]\d*)?|[.,]\d+)$/;
 
+const SIGNIFICANT_DIGITS = 14;
+
 function normalizeMarks(text, decimalSeparator) {
   if (decimalSeparator === ',') {
     return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
@@ -52,4 +54,14 @@ export function formatDecimalInput(value, decimalSeparator) {
 /** Rounds half up in decimal arithmetic: 1.005 becomes 1.01. `value` is a number or a Big. */
 export function roundTo(value, decimals) {
   return Big(value).round(decimals, Big.roundHalfUp).toNumber();
+}
+
+/** Drops the binary error of a sum or quotient, so that it rounds as it does on paper: 0.35 / 10 becomes 0.035. */
+export function removeFloatError(value) {
+  return Number(value.toPrecision(SIGNIFICANT_DIGITS));
+}
+
+/** Returns the quotient, or `null` when `dividend` is `null` or `divisor` is not positive. */
+export function divideOrNull(dividend, divisor) {
+  return dividend !== null && divisor > 0 ? removeFloatError(dividend / divisor) : null;
 }

@@ -23,3 +23,8 @@ export function splitRange(range, unit, farm) {
   }
   return periods;
 }
+
+/** Says whether a "month" period of splitRange has all of its month's days. */
+export function isWholeMonth({ start, end }, timeZone) {
+  return [start, end].every((instant) => DateTime.fromISO(instant, { zone: timeZone }).day === 1);
+}

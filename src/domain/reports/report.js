@@ -1,6 +1,6 @@
-import { calculateDepthMm } from '../depth';
+import { calculateDepthMm, DEPTH_DECIMALS } from '../depth';
 import { compareNames } from '../names';
-import { roundTo } from '../numbers';
+import { divideOrNull, removeFloatError, roundTo } from '../numbers';
 import { EMPTY_TOTALS, M3_PER_MEGALITER, roundVolume, sumField, sumTotals } from './totals';
 
 export const GROUPINGS = ['zone', 'crop', 'pump', 'month', 'season'];
@@ -14,15 +14,12 @@ export function isPeriodGrouping(groupBy) {
   return groupBy === 'month' || groupBy === 'season';
 }
 
-function divideOrNull(dividend, divisor) {
-  return dividend !== null && divisor > 0 ? dividend / divisor : null;
-}
-
 function calculateFigures({ areaHa = null, ...totals } = EMPTY_TOTALS) {
   const volumeMl = totals.volumeM3 / M3_PER_MEGALITER;
   return {
     ...totals,
     areaHa,
+    durationH: removeFloatError(totals.durationH),
     depthMm: calculateDepthMm(totals.volumeM3, areaHa),
     mlPerHa: divideOrNull(volumeMl, areaHa),
     costPerHa: divideOrNull(totals.cost, areaHa),
@@ -31,16 +28,20 @@ function calculateFigures({ areaHa = null, ...totals } = EMPTY_TOTALS) {
 }
 
 // Without events a figure is 0. With events, a null figure is unknown, and so is its change.
-function subtractFigure(current, previous, column) {
+function subtractFigure(current, previous, column, decimals) {
   const [minuend, subtrahend] = [current, previous].map((figures) => (figures.eventCount === 0 ? 0 : figures[column]));
-  return minuend === null || subtrahend === null ? null : minuend - subtrahend;
+  if (minuend === null || subtrahend === null) {
+    return null;
+  }
+  // The change is the difference of the two figures as they are printed.
+  return roundTo(roundTo(minuend, decimals) - roundTo(subtrahend, decimals), decimals);
 }
 
 function compareFigures(current, previous) {
   const change = {
     volumeM3: roundVolume(current.volumeM3 - previous.volumeM3),
-    depthMm: subtractFigure(current, previous, 'depthMm'),
-    cost: subtractFigure(current, previous, 'cost'),
+    depthMm: subtractFigure(current, previous, 'depthMm', DEPTH_DECIMALS),
+    cost: subtractFigure(current, previous, 'cost', 0),
   };
   return { ...current, previous, change };
 }

@@ -56,7 +56,8 @@ export function buildStatement({ seasons, allocations }) {
   const rows = seasons.flatMap((season) => buildSeasonRows(season, allocations));
   const sumVolume = (field) => roundVolume(sumField(rows, field));
   const hasAllocation = rows.some((row) => row.allocationM3 !== null);
-  const { runningTotalM3, allocationM3, remainingM3 } = rows.at(-1);
+  // These three belong to one season, so a total over several has none.
+  const { runningTotalM3 = null, allocationM3 = null, remainingM3 = null } = seasons.length === 1 ? rows.at(-1) : {};
   return {
     columns: [
       ...['eventCount', 'meteredM3', 'calculatedM3', 'volumeM3', 'runningTotalM3'],

@@ -1,9 +1,11 @@
+import { DEPTH_DECIMALS } from '../../domain/depth';
+
 /** The columns of reports and statements. Volumes and amounts take their decimals from the table and the currency. */
 export const COLUMNS = {
   areaHa: { unit: 'ha', decimals: 2 },
   eventCount: { decimals: 0 },
   durationH: { decimals: 1, csvDecimals: 2 },
-  depthMm: { unit: 'mm', decimals: 1 },
+  depthMm: { unit: 'mm', decimals: DEPTH_DECIMALS },
   mlPerHa: { decimals: 2 },
   cost: { isMoney: true },
   costPerHa: { isMoney: true },

@@ -22,13 +22,13 @@ export function listSummaryFigures({ total, landWatered }, { t, formatters }) {
 }
 
 /** Lists the sentences that say how a statement was counted, for the screen and the CSV. */
-export function listStatementNotes({ pump, waterSource, openingM3, total, range }, { t, formatters }) {
+export function listStatementNotes({ pump, waterSource, openingM3, columns, range }, { t, formatters }) {
   const opening = { volume: formatters.formatVolume(openingM3), date: formatters.formatDate(range.start) };
   const notes = [
     t('statement.notes.counting', { timeZone: formatters.timeZone }),
     t('statement.notes.calculated'),
     openingM3 > 0 && t('statement.notes.opening', opening),
-    pump && total.allocationM3 !== null && t('statement.notes.sharedAllocation', { name: waterSource.name }),
+    pump && columns.includes('remainingM3') && t('statement.notes.sharedAllocation', { name: waterSource.name }),
   ];
   return notes.filter(Boolean);
 }

@@ -1,11 +1,14 @@
 // Turns a report or a statement into the text that the table, the cards and the PDF show:
 // `{ nameHeading, columns: [{ id, heading }], rows, total }`, where a row is `{ key, name, note, cells: [{ text, change }] }`.
+import { isWholeMonth } from '../../domain/reports/periods';
 import { COLUMNS, getColumnHeading } from './columns';
 
 // One precision for all of a table's volumes keeps their digits aligned.
 function getVolumeDecimals({ rows, columns }) {
   const volumeColumns = columns.filter((column) => COLUMNS[column].isVolume);
-  const volumes = rows.flatMap((row) => volumeColumns.map((column) => row[column] ?? 0));
+  const volumes = rows.flatMap((row) =>
+    volumeColumns.flatMap((column) => [row[column] ?? 0, row.previous?.[column] ?? 0]),
+  );
   const fractionalVolumes = volumes.filter((volume) => !Number.isInteger(volume));
   if (fractionalVolumes.length === 0) {
     return 0;
@@ -45,9 +48,17 @@ export function getRecordName({ name, status }, t) {
   return status === 'archived' ? t('archivedName', { name }) : name;
 }
 
+// Part of a month is named by its dates, so that its figures are not taken for those of the whole month.
+function formatPeriod(period, unit, { formatDate, formatDateRange, formatMonth, timeZone }) {
+  if (unit === 'day') {
+    return formatDate(period.start);
+  }
+  return unit === 'month' && isWholeMonth(period, timeZone) ? formatMonth(period.start) : formatDateRange(period);
+}
+
 export function getRowName(groupBy, row, { t, formatters }) {
   if (row.period) {
-    return groupBy === 'month' ? formatters.formatMonth(row.period.start) : formatters.formatDateRange(row.period);
+    return formatPeriod(row.period, groupBy, formatters);
   }
   return row.name === null ? t(`unnamed.${groupBy}`) : getRecordName(row, t);
 }
@@ -71,10 +82,9 @@ export function formatReportTable(report, context) {
 }
 
 export function formatStatementTable(statement, context) {
-  const { formatDate, formatDateRange } = context.formatters;
   const rowLabels = {
     nameHeading: context.t(`statement.units.${statement.unit}`),
-    getName: ({ period }) => (statement.unit === 'day' ? formatDate(period.start) : formatDateRange(period)),
+    getName: ({ period }) => formatPeriod(period, statement.unit, context.formatters),
   };
   return formatTable(statement, rowLabels, context);
 }

@@ -1,8 +1,10 @@
 // SQL fragments for queries in which irrigation_event has the alias "event".
 import { getNameKey, getSearchKey } from '../../domain/names';
 
-/** An event with no water source counts towards its pump's current one. The query must join `pump`. */
-export const EVENT_WATER_SOURCE_ID = 'coalesce(event.water_source_id, pump.water_source_id)';
+/** An event with no water source, or a deleted one, counts towards its pump's current one. The query must join `pump`. */
+export const EVENT_WATER_SOURCE_ID = `CASE
+  WHEN event.water_source_id IN (SELECT id FROM water_source WHERE deleted = 0) THEN event.water_source_id
+  ELSE pump.water_source_id END`;
 
 const SEARCH_CONDITION = `(
   instr(event.search_key, ?)

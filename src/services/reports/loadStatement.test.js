@@ -85,3 +85,11 @@ test('a statement for a pump without a water source has no allocation columns', 
 
   expect(statement.columns.at(-1)).toBe('runningTotalM3');
 });
+
+test('the total of two seasons has their volume, and no running total, allocation or remainder', async () => {
+  const events = [{ localStart: '2026-06-30T06:00' }, { localStart: '2026-07-01T06:00' }];
+
+  const { total } = await loadEventStatement(events, ['2026-06-30', '2026-07-01']);
+
+  expect(total).toMatchObject({ volumeM3: 600, runningTotalM3: null, allocationM3: null, remainingM3: null });
+});

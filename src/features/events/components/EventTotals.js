@@ -20,7 +20,7 @@ export function EventTotals({ volumeM3, cost, areaHa }) {
   const knownVolumeM3 = getKnownValue(volumeM3);
   const figures = {
     volume: formatVolume(knownVolumeM3),
-    depth: formatDepth(knownVolumeM3 === null ? null : calculateDepthMm(knownVolumeM3, areaHa)),
+    depth: formatDepth(calculateDepthMm(knownVolumeM3, areaHa)),
     cost: formatMoney(getKnownValue(cost)),
   };
   const isCrowded = Object.values(figures).join('').length * WIDTH_PER_CHARACTER * fontScale > width;

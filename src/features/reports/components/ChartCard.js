@@ -18,8 +18,10 @@ const MIN_SLOT_WIDTHS = { month: 28, season: 72 };
 const listVolumes = ({ volumeM3, previous }) => (previous ? [volumeM3, previous.volumeM3] : [volumeM3]);
 
 function getBarLabel(groupBy, row, context) {
-  const name = getRowName(groupBy, row, context);
-  return groupBy === 'month' ? name.replace(/\s\d\d(\d\d)$/, '\n’$1') : name;
+  if (groupBy === 'month') {
+    return context.formatters.formatMonth(row.period.start).replace(/\s\d\d(\d\d)$/, '\n’$1');
+  }
+  return getRowName(groupBy, row, context);
 }
 
 function PageButton({ isDisabled, ...buttonProps }) {

@@ -1,4 +1,5 @@
 import { serializeCsv } from '../../../domain/csv/serializeCsv';
+import { getRangeDates } from '../../../domain/reports/ranges';
 import { COMPARED_COLUMNS } from '../../../domain/reports/report';
 import { getColumnHeading } from '../columns';
 import { getRowName } from '../tableText';
@@ -11,10 +12,11 @@ function listCsvColumns(report, { t, farm }) {
   if (!report.comparisonRange) {
     return currentColumns;
   }
+  const [firstDate, lastDate] = getRangeDates(report.comparisonRange, farm.timeZone);
   // `field` is the part of a compared row that holds the value: "previous" or "change".
   const createColumn = (field, id) => ({
     id,
-    heading: t(`csv.${field}`, { heading: getHeading(id) }),
+    heading: t(`csv.${field}`, { heading: getHeading(id), firstDate, lastDate }),
     getValue: (row) => row[field][id],
   });
   return [

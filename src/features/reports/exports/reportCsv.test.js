@@ -58,9 +58,31 @@ test('a comparison adds the earlier figures and their changes as numbers', async
   const events = [{ durationH: 1 }, { durationH: 3, start: '2025-01-15T06:00:00.000Z' }];
 
   expect(parseFirstRow(await exportZone({ events, request: { comparisonRange: YEAR_2025 } }))).toMatchObject({
-    'Volume (m³), a year earlier': '300',
+    'Volume (m³), 2025-01-01 to 2025-12-31': '300',
     'Volume (m³), change': '-200',
     'Depth (mm), change': '-2.0',
     'Cost (USD), change': '-40.00',
   });
+});
+
+test('350 m³ on 10 ha is 0.035 ML/ha, which rounds up to 0.04', async () => {
+  expect(parseFirstRow(await exportZone({ events: [{ volumeM3: 350 }] }))['ML/ha']).toBe('0.04');
+});
+
+test('two depths that both print as 3.0 mm have a change of 0.0', async () => {
+  const events = [{ volumeM3: 304 }, { volumeM3: 296, start: '2025-01-15T06:00:00.000Z' }];
+
+  const row = parseFirstRow(await exportZone({ events, request: { comparisonRange: YEAR_2025 } }));
+
+  expect(row['Depth (mm), change']).toBe('0.0');
+});
+
+test.each([
+  ['2026-01-01', '2026-02-01', 'Jan 2026'],
+  ['2026-01-10', '2026-02-01', '10 Jan 2026 – 31 Jan 2026'],
+  ['2026-01-01', '2026-01-21', '1 Jan 2026 – 20 Jan 2026'],
+])('the month row from %s until %s is named "%s"', async (startDate, endDate, expectedName) => {
+  const filters = { start: `${startDate}T00:00:00.000Z`, end: `${endDate}T00:00:00.000Z` };
+
+  expect(parseFirstRow(await exportZone({ request: { groupBy: 'month', filters } })).Month).toBe(expectedName);
 });

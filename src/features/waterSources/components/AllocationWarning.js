@@ -15,8 +15,9 @@ export function AllocationWarning({ event }) {
   const { data: pumps } = usePumps();
   const { data: usages } = useSeasonUsage(event.start, event.id);
 
-  const waterSourceId = event.waterSourceId ?? pumps?.find((pump) => pump.id === event.pumpId)?.waterSourceId;
-  const otherUsage = usages?.find(({ waterSource }) => waterSource.id === waterSourceId);
+  const findUsage = (waterSourceId) => usages?.find(({ waterSource }) => waterSource.id === waterSourceId);
+  const pump = pumps?.find(({ id }) => id === event.pumpId);
+  const otherUsage = findUsage(event.waterSourceId) ?? findUsage(pump?.waterSourceId);
   if (!otherUsage) {
     return null;
   }
