@@ -30,7 +30,7 @@ function FarmlandMap({ ref, polygons, lines, labels, onLoad, ...cameraProps }) {
         {polygons
           .toSorted((first, second) => first.zIndex - second.zIndex)
           .map((polygon) => (
-            <PolygonOverlay key={polygon.id} polygon={polygon} projection={projection} />
+            <PolygonOverlay key={polygon.id} {...polygon} projection={projection} />
           ))}
         {lines.map((line) => (
           <LineOverlay key={line.id} line={line} projection={projection} />

@@ -5,7 +5,7 @@ function buildPath(vertices, projection) {
   return `M${points.join('L')}`;
 }
 
-export const PolygonOverlay = memo(function PolygonOverlay({ polygon, projection }) {
+export const PolygonOverlay = memo(function PolygonOverlay({ projection, ...polygon }) {
   return (
     <path
       data-testid={`map-polygon-${polygon.id}`}

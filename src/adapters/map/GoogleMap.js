@@ -86,7 +86,7 @@ export function GoogleMap({
       onMarkerPress={handleMarkerPress}
     >
       {polygons.map((polygon) => (
-        <PolygonOverlay key={polygon.id} polygon={polygon} />
+        <PolygonOverlay key={polygon.id} {...polygon} />
       ))}
       {lines.map((line) => (
         <LineOverlay key={line.id} line={line} />

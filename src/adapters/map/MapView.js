@@ -3,7 +3,7 @@ import { GoogleMap } from './GoogleMap';
 
 /**
  * The map adapter. It only draws; the stand-in and the fake take the same props.
- * Cameras and frames are defined in domain/mapProjection.js. An item that keeps its identity is not rendered again.
+ * Cameras and frames are defined in domain/mapProjection.js. An unchanged polygon is not rendered again.
  *
  * @param {object} props
  * @param {object} props.ref Receives `{ moveCamera(camera) }` once `initialCamera` is set.

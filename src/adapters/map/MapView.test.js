@@ -143,10 +143,10 @@ test('converts the vertices of holes', async () => {
   expect(mockRenderPolygon.mock.lastCall[0].holes[0][0]).toEqual({ latitude: lat, longitude: lng });
 });
 
-test('renders only the polygons whose identity changed', async () => {
+test('renders only the polygons whose fields changed', async () => {
   const props = await renderMap();
   mockRenderPolygon.mockClear();
-  await screen.rerender(<MapView {...props} polygons={[POLYGON, { ...POLYGON, id: 'second' }]} />);
+  await screen.rerender(<MapView {...props} polygons={[{ ...POLYGON }, { ...POLYGON, id: 'second' }]} />);
   expect(mockRenderPolygon).toHaveBeenCalledTimes(1);
 });
 

@@ -8,7 +8,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 // No overlay is tappable, because a tappable one consumes the map's taps.
 
-export const PolygonOverlay = memo(function PolygonOverlay({ polygon }) {
+export const PolygonOverlay = memo(function PolygonOverlay(polygon) {
   return (
     <Polygon
       coordinates={polygon.boundary.map(toLatLng)}
