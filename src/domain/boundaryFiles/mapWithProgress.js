@@ -5,7 +5,7 @@
 export async function mapWithProgress(items, mapItem, onProgress) {
   const results = [];
   for (const item of items) {
-    results.push(await mapItem(item, results.length));
+    results.push(mapItem(item, results.length));
     await onProgress?.(results.length / items.length);
   }
   return results;

@@ -18,32 +18,48 @@ export async function listRecords(reader, table) {
   return rows.map((row) => parseRow(table, row));
 }
 
+async function getRecordsById(reader, table, ids) {
+  const sql = `SELECT * FROM ${TABLES[table].sqlName} WHERE id IN (SELECT value FROM json_each(?))`;
+  const rows = await reader.getAll(sql, [JSON.stringify(ids)]);
+  return new Map(rows.map((row) => [row.id, parseRow(table, row)]));
+}
+
 /**
- * Writes the row and its queue entry, and returns the saved record. A field that `record` omits keeps its stored value
- * or takes its default, except `deleted`, which becomes false.
+ * Writes the rows and their queue entries, and returns the saved records. A field that a record omits keeps its stored
+ * value or takes its default, except `deleted`, which becomes false. New records take a fixed number of statements.
  *
  * `record.updatedAt` is used only with `keepUpdatedAt`, which saves the event of a stopped run so that it ties with
  * another device's.
  */
-export async function saveRecord(transaction, table, record, { keepUpdatedAt = false } = {}) {
+export async function saveRecords(transaction, table, records, { keepUpdatedAt = false } = {}) {
   const { farmId, userId, randomUUID, getNowMs } = transaction.context;
-  const id = table === 'farm' ? farmId : (record.id ?? randomUUID());
-  const storedRecord = await getRecord(transaction, table, id);
-  const serverRecord = storedRecord && (await holdServerVersion(transaction, table, storedRecord));
-  const updatedAt = keepUpdatedAt ? record.updatedAt : getNextUpdatedAt(getNowMs(), [storedRecord, serverRecord]);
-  const stampedFields = {
-    id,
-    farmId,
-    ownerId: userId,
-    createdBy: storedRecord?.createdBy ?? userId,
-    createdAt: storedRecord?.createdAt ?? updatedAt,
-    updatedAt,
-    deleted: record.deleted ?? false,
-  };
-  const savedRecord = completeRecord(table, stampedFields, record, storedRecord);
+  const ids = records.map((record) => (table === 'farm' ? farmId : (record.id ?? randomUUID())));
+  const storedRecordsById = await getRecordsById(transaction, table, ids);
 
-  await writeRows(transaction, table, [savedRecord]);
-  await enqueueChanges(transaction, table, [savedRecord], keepUpdatedAt ? 'stop' : 'edit');
+  const savedRecords = [];
+  for (const [index, record] of records.entries()) {
+    const storedRecord = storedRecordsById.get(ids[index]);
+    const serverRecord = storedRecord && (await holdServerVersion(transaction, table, storedRecord));
+    const updatedAt = keepUpdatedAt ? record.updatedAt : getNextUpdatedAt(getNowMs(), [storedRecord, serverRecord]);
+    const stampedFields = {
+      id: ids[index],
+      farmId,
+      ownerId: userId,
+      createdBy: storedRecord?.createdBy ?? userId,
+      createdAt: storedRecord?.createdAt ?? updatedAt,
+      updatedAt,
+      deleted: record.deleted ?? false,
+    };
+    savedRecords.push(completeRecord(table, stampedFields, record, storedRecord));
+  }
+
+  await writeRows(transaction, table, savedRecords);
+  await enqueueChanges(transaction, table, savedRecords, keepUpdatedAt ? 'stop' : 'edit');
+  return savedRecords;
+}
+
+export async function saveRecord(transaction, table, record, options) {
+  const [savedRecord] = await saveRecords(transaction, table, [record], options);
   return savedRecord;
 }
 

@@ -1,6 +1,7 @@
-import { sortByName } from '../../domain/names';
-import { archiveRecord, hasEvents, saveNamedRecord } from './archivableRecords';
-import { listRecords } from './records';
+import { getNameKey, sortByName } from '../../domain/names';
+import { archiveRecord, hasEvents, listTakenNameKeys, saveNamedRecord } from './archivableRecords';
+import { ConflictError } from './ConflictError';
+import { listRecords, saveRecords } from './records';
 import { listAssignedPumpIds, saveAssignments } from './zonePumpRepository';
 
 /** Lists the undeleted zones, archived ones included, sorted by name. */
@@ -15,6 +16,19 @@ export function hasZoneEvents(reader, zoneId) {
 /** Throws a ConflictError with the code "nameTaken" when another active zone has the same name key. */
 export function saveZone(transaction, zone) {
   return saveNamedRecord(transaction, 'zone', zone);
+}
+
+/** Saves new `zones`, whose names are normalized. Throws a ConflictError with the code "nameTaken". */
+export async function createZones(transaction, zones) {
+  const takenNameKeys = await listTakenNameKeys(transaction, 'zone');
+  for (const { name } of zones.filter((zone) => zone.status === 'active')) {
+    const nameKey = getNameKey(name);
+    if (takenNameKeys.has(nameKey)) {
+      throw new ConflictError('nameTaken');
+    }
+    takenNameKeys.add(nameKey);
+  }
+  return saveRecords(transaction, 'zone', zones);
 }
 
 /**

@@ -1,15 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildZoneFromRow } from '../../../domain/boundaryFiles/importRows';
-import { mapWithProgress } from '../../../domain/boundaryFiles/mapWithProgress';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useToast } from '../../../hooks/useToast';
 import { isConflictError } from '../../../services/database/ConflictError';
-import { saveZone } from '../../../services/database/zoneRepository';
-
-function saveRows(transaction, { rows, onProgress }) {
-  return mapWithProgress(rows, (row) => saveZone(transaction, buildZoneFromRow(row)), onProgress);
-}
+import { saveImportRows } from '../saveImportRows';
 
 /** `importRows({ rows, onProgress }, { onSuccess })` saves every row as a zone, or none. */
 export function useZoneImport() {
@@ -18,10 +12,10 @@ export function useZoneImport() {
   // A second tap can arrive before the render that removes the button.
   const hasStarted = useRef(false);
 
-  const mutation = useDatabaseMutation(saveRows, {
+  const mutation = useDatabaseMutation(saveImportRows, {
     gcTime: 0,
     isExpectedError: isConflictError,
-    onSuccess: (zones) => showSuccess(t('imported', { count: zones.length })),
+    onSuccess: (_, { rows }) => showSuccess(t('imported', { count: rows.length })),
     onError(error) {
       hasStarted.current = false;
       if (isConflictError(error)) {

@@ -4,11 +4,9 @@ import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToast } from '../../../hooks/useToast';
-import { ConflictError } from '../../../services/database/ConflictError';
+import { isConflictError } from '../../../services/database/ConflictError';
 import { deleteZoneDraft } from '../../../services/database/zoneDraftRepository';
 import { hasZoneEvents, replaceZone, saveZone } from '../../../services/database/zoneRepository';
-
-const isConflict = (error) => error instanceof ConflictError;
 
 /**
  * `saveRecord` saves a zone record, deletes the draft of `zoneId`, and then calls `onSaved(zone)`.
@@ -27,9 +25,9 @@ export function useSaveZone({ zoneId, storedZone, onSaved }) {
       return changeKind === 'replacement' ? replaceZone(transaction, record) : saveZone(transaction, record);
     },
     {
-      isExpectedError: isConflict,
+      isExpectedError: isConflictError,
       onError(error, { record }) {
-        if (isConflict(error)) {
+        if (isConflictError(error)) {
           showMessage({ title: t('notSaved'), message: t(`errors.${error.code}`, { name: record.name }) });
         }
       },
