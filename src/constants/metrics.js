@@ -11,6 +11,7 @@ export const SIZE = {
   maxSheetWidth: 480,
   maxFormWidth: 640,
   tabletBreakpoint: 768,
+  shortBreakpoint: 600,
 };
 
 export const ELEVATION = {

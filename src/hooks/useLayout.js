@@ -22,6 +22,7 @@ export function useLayout() {
     fontScale,
     insets,
     isTablet: width >= SIZE.tabletBreakpoint,
+    isShort: height < SIZE.shortBreakpoint,
     safeBottom,
     bottomInset,
     panelBottomInset: isTabBarOverPanel ? bottomInset : safeBottom,
