@@ -14,11 +14,12 @@ export async function applyPushResults(transaction, sentChanges, results) {
   const resultsByChangeId = new Map(results.map((result) => [result.changeId, result]));
   const changes = sentChanges.map((change) => ({ ...change, result: resultsByChangeId.get(change.changeId) }));
   const acceptedChanges = changes.filter(isAccepted);
+  const rejectedChanges = changes.filter(isRejected);
 
-  for (const change of changes.filter(isRejected)) {
+  for (const change of rejectedChanges) {
     await updateChange(transaction, { ...change, errors: change.result.errors });
   }
-  for (const change of acceptedChanges) {
+  for (const change of [...acceptedChanges, ...rejectedChanges]) {
     const notice = await findNotice(transaction, change);
     if (notice) {
       await saveNotice(transaction, { ...notice, table: change.table, serverRecord: change.result.record });
@@ -47,7 +48,9 @@ async function findNotice(transaction, { table, kind, record, result }) {
     const correctionKind = getCorrectionKind(record, result.record);
     return correctionKind && { kind: correctionKind, localRecord: record };
   }
-  if (result.outcome !== 'superseded' || kind === 'resend') {
+  // The edit that corrects a rejected Stop would overwrite another device's Stop unseen, so it raises the choice too.
+  const isConflict = result.outcome === 'superseded' || (kind === 'stop' && result.status !== 200);
+  if (!isConflict || kind === 'resend') {
     return null;
   }
   const localRecord = await getRecord(transaction, table, record.id);

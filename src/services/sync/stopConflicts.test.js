@@ -29,6 +29,15 @@ test('the first device to send its Stop gets no conflict', async () => {
   expect(await findStopConflict(otherDevice.database)).toBeNull();
 });
 
+test('a rejected second Stop gets both versions too', async () => {
+  const { api, device, ownEvent, otherEvent } = await stopRunOnBothDevices();
+  api.rejectRecords(() => [{ field: 'end', code: 'in_future' }]);
+
+  await device.runSync();
+
+  expect(await findStopConflict(device.database)).toMatchObject({ ownEvent, otherEvent });
+});
+
 test("an offline edit after the Stop does not hide the other device's version", async () => {
   const { device, ownEvent, otherEvent } = await stopRunOnBothDevices();
   const editedEvent = await device.saveRecord('irrigationEvent', { ...ownEvent, notes: 'Leak' });
