@@ -9,7 +9,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from accounts.models import User
-from farms.selectors import get_farm_id
+from farms.selectors import get_farm
 
 
 @dataclass(frozen=True)
@@ -21,7 +21,7 @@ class Session:
 
 
 def create_session(*, user: User) -> Session:
-    farm_id = get_farm_id(owner=user)
+    farm_id = get_farm(owner=user).id
     token = RefreshToken.for_user(user)
     return Session(
         access_token=str(token.access_token), refresh_token=str(token), user=user, farm_id=farm_id

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from accounts.models import User
 from common.errors import InvalidToken
 from farms.models import Farm
@@ -7,9 +5,9 @@ from farms.models import Farm
 # A farm is missing only when its account was deleted after the request was authenticated.
 
 
-def get_farm_id(*, owner: User) -> UUID:
+def get_farm(*, owner: User) -> Farm:
     try:
-        return Farm.objects.values_list("id", flat=True).get(owner=owner)
+        return Farm.objects.get(owner=owner)
     except Farm.DoesNotExist as error:
         raise InvalidToken from error
 

@@ -14,7 +14,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.sessions import authenticate_token
 from common.serializers import validate_input
-from farms.selectors import get_farm_id
+from farms.selectors import get_farm
 from sync.notifications import get_group_name
 from sync.serializers import AuthenticateMessageSerializer
 
@@ -82,4 +82,4 @@ def _authenticate_message(text: str) -> tuple[UUID, float]:
     """Return the farm's id and the token's expiry as a Unix timestamp."""
     message = validate_input(AuthenticateMessageSerializer, json.loads(text))
     token = AccessToken(message["accessToken"])
-    return get_farm_id(owner=authenticate_token(token)), token["exp"]
+    return get_farm(owner=authenticate_token(token)).id, token["exp"]

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import connection, transaction
 from django.db.models import QuerySet, Value
 
+from farms.models import Farm
 from sync.filters import PullFilter
 from sync.tables import TABLE_NAMES, TABLES, TABLES_BY_NAME, Record
 
@@ -19,9 +20,16 @@ class Page:
     has_more: bool
 
 
-@transaction.atomic(durable=True)
-def pull_page(*, farm_id: UUID, pull_filter: PullFilter) -> Page:
+def pull_page(*, farm: Farm, pull_filter: PullFilter) -> Page:
     """Return the next rows of all tables, in order of `server_updated_at`."""
+    since = pull_filter.since_instant
+    if since and since >= farm.last_server_updated_at:
+        return Page({name: [] for name in TABLE_NAMES}, pulled_at=since, has_more=False)
+    return _read_page(farm.id, pull_filter)
+
+
+@transaction.atomic(durable=True)
+def _read_page(farm_id: UUID, pull_filter: PullFilter) -> Page:
     # Without one snapshot, a push between two of the queries could put a row behind the cursor.
     with connection.cursor() as cursor:
         cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from accounts.sessions import get_authenticated_user
 from common.fields import format_instant
 from common.serializers import describe_errors, validate_input
-from farms.selectors import get_farm_id
+from farms.selectors import get_farm
 from sync import serializers
 from sync.filters import parse_pull_filter
 from sync.models import Revision
@@ -40,7 +40,7 @@ class PullView(APIView):
     def get(self, request: Request) -> Response:
         """Return up to 1,000 rows that the server wrote after `since`, deleted ones included."""
         page = pull_page(
-            farm_id=get_farm_id(owner=get_authenticated_user(request)),
+            farm=get_farm(owner=get_authenticated_user(request)),
             pull_filter=parse_pull_filter(request.query_params),
         )
         return Response(
@@ -62,7 +62,7 @@ class RevisionsView(APIView):
     def get(self, request: Request) -> Response:
         """Return every pushed version of one record, the last received first."""
         revisions = Revision.objects.filter(
-            farm_id=get_farm_id(owner=get_authenticated_user(request)),
+            farm=get_farm(owner=get_authenticated_user(request)),
             **validate_input(serializers.RevisionQuerySerializer, request.query_params),
         ).order_by("-id")
         return Response(serializers.RevisionsResponseSerializer({"revisions": revisions}).data)

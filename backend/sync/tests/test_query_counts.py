@@ -45,3 +45,9 @@ def test_pull_query_count_does_not_grow_with_page(device):
     device.push(*build_batch(30))
 
     assert count_queries(device.pull) == expected_count
+
+
+def test_pull_without_changes_reads_only_user_and_farm(device, zone):
+    cursor = device.pull()["pulledAt"]
+
+    assert count_queries(device.pull, cursor) == 2
