@@ -107,9 +107,9 @@ def run_server(command, *, environment, log_path, port=None):
         yield Server(process, port)
 
 
-def run_daphne(*, environment, log_path):
+def run_daphne(*, environment, log_path, port=None):
     command = [sys.executable, "-m", "daphne", "config.asgi:application"]
-    return run_server(command, environment=environment, log_path=log_path)
+    return run_server(command, environment=environment, log_path=log_path, port=port)
 
 
 def run_redis(*, log_path, port=None):
