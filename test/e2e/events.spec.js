@@ -1,4 +1,5 @@
 import { API_URL } from '../../dev/addresses';
+import { buildZone, buildZonePump } from '../builders';
 import { buildRecordingFarm } from '../buildRecordingFarm';
 import { createAccount, expect, PHONE, test } from './support/fixtures';
 
@@ -97,6 +98,23 @@ test('Event Editor fits a phone screen with its optional rows collapsed', async 
 
   await expect(getButton(page, 'Notes: Add')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Save event')).toBeInViewport({ ratio: 1 });
+});
+
+test('an event that was saved on the wrong zone is moved to another', async ({ openDevice }) => {
+  const records = buildRecordingFarm({ event: {} });
+  const south = buildZone({ name: 'South Block' });
+  records.zone.push(south);
+  records.zonePump.push(buildZonePump({ zoneId: south.id, pumpId: records.pump[0].id }));
+  const account = await createAccount(records);
+  const { page } = await openDevice({ account });
+  await page.getByRole('tab', { name: 'Log' }).click();
+
+  await getButton(page, 'Edit event').click();
+  await getButton(page, 'Change zone').click();
+  await page.getByRole('radio', { name: 'South Block' }).click();
+  await getButton(page, 'Save event').click();
+
+  await expect.poll(() => pullEvents(account)).toMatchObject([{ zoneId: south.id, volumeM3: 300 }]);
 });
 
 test('a run that starts on one device is stopped on a second', async ({ openDevice }) => {

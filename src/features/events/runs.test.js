@@ -33,6 +33,24 @@ test('an event that would end in the future becomes a run after a confirmation',
   expect(app.api.getRecords('irrigationEvent')).toEqual([]);
 });
 
+test('Stop restores the cost and notes that were typed before the event became a run', async () => {
+  const app = await renderApp({ records: buildRecordingFarm() });
+  await openEventEditor();
+  await enterText('Duration', '6');
+  await pickDateTime('Start', '2026-01-20T09:45');
+  await pressButton('Cost: Pump rate');
+  await enterText('Cost of this event', '75');
+  await pressButton(/^Notes/);
+  await enterText('Notes on this event', 'Urea added');
+  await pressButton('Save event');
+  await pressButton('Save as running');
+
+  await pressButton('Stop North Block');
+  await pressButton('Save event');
+
+  await expectServerEvent(app, { cost: 7500, notes: 'Urea added' });
+});
+
 test('the banner shows the pump and the elapsed time', async () => {
   await renderRunningFarm();
 

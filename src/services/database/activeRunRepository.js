@@ -1,3 +1,4 @@
+import { saveDraft } from './localValues';
 import { deleteRecord, parseRow, saveRecord } from './records';
 
 const TABLE = 'activeRun';
@@ -12,7 +13,11 @@ export async function listActiveRuns(reader) {
   return rows.map((row) => ({ ...parseRow(TABLE, row), zoneName: row.zone_name, pumpName: row.pump_name }));
 }
 
-export function startRun(transaction, run) {
+/** `draft` holds Event Editor values for the Stop. It stays on this device, under the run's id, until the run ends. */
+export async function startRun(transaction, run, draft = null) {
+  if (draft) {
+    await saveDraft(transaction, run.id, draft);
+  }
   return saveRecord(transaction, TABLE, run);
 }
 

@@ -22,6 +22,14 @@ export async function listPhotoIds(reader, status) {
   return rows.map((row) => row.id);
 }
 
+/** Lists the picked photos that neither an event nor a draft refers to. */
+export async function listUnusedPhotoIds(reader) {
+  const rows = await reader.getAll(
+    "SELECT id FROM photo WHERE status = 'picked' AND NOT EXISTS (SELECT 1 FROM draft WHERE value ->> 'photoId' = photo.id)",
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function deletePhoto(transaction, photoId) {
   await transaction.run('DELETE FROM photo WHERE id = ?', [photoId]);
 }

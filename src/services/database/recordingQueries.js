@@ -1,7 +1,7 @@
 // What Event Editor and Start Run read. No query here grows with the number of zones or events.
 import { findUsualDurationsH } from '../../domain/usualDurations';
 import { getLastEvent, getLastMeterReading, listRecentDurationsH } from './eventRepository';
-import { getPreference } from './localValues';
+import { getDraft, getPreference } from './localValues';
 import { listZonePumps } from './pumpRepository';
 import { getRecord } from './records';
 
@@ -19,6 +19,7 @@ export async function getRecordingTarget(reader, { zoneId, eventId, runId }) {
     zone,
     event,
     run,
+    runDraft: run && (await getDraft(reader, run.id)),
     lastEvent: await getLastEvent(reader, zone.id),
     usualDurationsH: findUsualDurationsH(await listRecentDurationsH(reader, RECENT_EVENT_COUNT)),
     deviceUserName: await getPreference(reader, 'deviceUserName'),

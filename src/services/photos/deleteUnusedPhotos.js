@@ -1,8 +1,8 @@
-import { deletePhoto, listPhotoIds } from '../database/photoRepository';
+import { deletePhoto, listUnusedPhotoIds } from '../database/photoRepository';
 
 /** Deletes the photos that were picked but never saved with an event. Call it only while no editor is open. */
 export async function deleteUnusedPhotos(database, photoStore) {
-  for (const photoId of await listPhotoIds(database, 'picked')) {
+  for (const photoId of await listUnusedPhotoIds(database)) {
     await photoStore.deleteFile(photoId);
     await database.runTransaction((transaction) => deletePhoto(transaction, photoId));
   }

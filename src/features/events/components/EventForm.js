@@ -8,6 +8,7 @@ import { Page } from '../../../components/common/Page';
 import { PageFooter } from '../../../components/common/PageFooter';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SPACE } from '../../../constants/metrics';
+import { useLayout } from '../../../hooks/useLayout';
 import { buildEventValues, parseEventValues, validateEventValues } from '../form/eventForm';
 import { findPump } from '../form/pumpDefaults';
 import { needsRolloverConfirmation } from '../form/saveConfirmations';
@@ -21,7 +22,7 @@ import { EventTotals } from './EventTotals';
 import { OptionalRows } from './OptionalRows';
 import { PumpField } from './PumpField';
 import { TimeFields } from './TimeFields';
-import { ZoneHeading } from './ZoneHeading';
+import { ZoneField } from './ZoneField';
 
 const MAIN_FIELDS = ['pumpId', 'durationH', 'end'];
 
@@ -36,6 +37,7 @@ function getVisibleTotals(event, context) {
 export function EventForm({ title, context }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
+  const { isTablet } = useLayout();
   const scrollRef = useRef(null);
   const { deleteEvent } = useEventActions(context);
   const { cancelRun } = useRunActions();
@@ -51,6 +53,13 @@ export function EventForm({ title, context }) {
   const sectionProps = { form, event, context, pump: findPump(pumps, event.pumpId) };
 
   const scrollToOffset = (offsetY) => scrollRef.current.scrollTo({ y: offsetY });
+
+  function changeZone(newZone) {
+    if (event.crop === zone.crop) {
+      form.setFieldValue('crop', newZone.crop ?? '');
+    }
+    context.selectZone(newZone);
+  }
 
   async function removeStoredRecord() {
     if (await (run ? cancelRun(run) : deleteEvent())) {
@@ -76,7 +85,7 @@ export function EventForm({ title, context }) {
     <Page background="card" title={title} action={removeAction} onClose={navigation.goBack}>
       <ScrollContent ref={scrollRef} contentStyle={styles.content}>
         <View style={styles.mainFields}>
-          <ZoneHeading zone={zone} />
+          <ZoneField zone={zone} onChange={changeZone} />
           <PumpField form={form} pumpId={event.pumpId} pumps={pumps} zoneId={zone.id} />
           <DurationField form={form} usualDurationsH={context.usualDurationsH} />
           <TimeFields {...sectionProps} />
@@ -86,8 +95,10 @@ export function EventForm({ title, context }) {
       </ScrollContent>
       <PageFooter>
         {form.submitCount > 0 && !form.isValid && <FieldError message={t('editor.checkFields')} />}
-        <EventTotals {...getVisibleTotals(event, context)} areaHa={zone.areaHa} />
-        <ActionButton label={t('editor.save')} onPress={submitForm} />
+        <View style={[styles.footer, isTablet && styles.footerRow]}>
+          <EventTotals {...getVisibleTotals(event, context)} areaHa={zone.areaHa} />
+          <ActionButton label={t('editor.save')} onPress={submitForm} style={isTablet && styles.saveButton} />
+        </View>
       </PageFooter>
     </Page>
   );
@@ -96,4 +107,7 @@ export function EventForm({ title, context }) {
 const styles = StyleSheet.create({
   content: { gap: 0, paddingBottom: SPACE.sm },
   mainFields: { gap: SPACE.md, paddingBottom: SPACE.sm },
+  footer: { gap: SPACE.md },
+  footerRow: { flexDirection: 'row' },
+  saveButton: { flex: 1 },
 });

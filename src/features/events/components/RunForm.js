@@ -15,7 +15,7 @@ import { LastReadingHint } from './LastReadingHint';
 import { PumpField } from './PumpField';
 import { PumpOverlapWarning } from './PumpOverlapWarning';
 import { RecordedByField } from './RecordedByField';
-import { ZoneHeading } from './ZoneHeading';
+import { ZoneField } from './ZoneField';
 
 export function RunForm({ title, context }) {
   const { t } = useTranslation('events');
@@ -27,7 +27,7 @@ export function RunForm({ title, context }) {
     context,
     buildValues: buildRunValues,
     validateValues: validateRunValues,
-    saveValues: (values) => startRun(parseRunValues(values, context), zone),
+    saveValues: (values) => startRun({ run: parseRunValues(values, context), zone }),
   });
 
   const run = parseRunValues(form.values, context);
@@ -39,7 +39,7 @@ export function RunForm({ title, context }) {
       onClose={navigation.goBack}
       footer={<ActionButton icon="timer-outline" label={t('startRun.action')} onPress={() => form.handleSubmit()} />}
     >
-      <ZoneHeading zone={zone} />
+      <ZoneField zone={zone} onChange={context.selectZone} />
       <PumpField form={form} pumpId={run.pumpId} pumps={pumps} zoneId={zone.id} />
       <DateTimeField
         label={t('times.start')}

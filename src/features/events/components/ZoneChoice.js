@@ -5,19 +5,15 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { OptionList } from '../../../components/common/OptionList';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import { ZoneThumbnail } from '../../../components/map/ZoneThumbnail';
 import { SIZE, SPACE } from '../../../constants/metrics';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayout } from '../../../hooks/useLayout';
-import { describeZone } from '../../zones/describeZone';
-import { useActiveZones } from '../../zones/hooks/useZones';
+import { useZoneOptions } from '../hooks/useZoneOptions';
 
 export function ZoneChoice({ onChoose }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
-  const { formatArea } = useFormatters();
   const { bottomInset } = useLayout();
-  const zonesQuery = useActiveZones();
+  const { zonesQuery, options } = useZoneOptions();
 
   if (!zonesQuery.data) {
     return <QueryFallback queries={[zonesQuery]} />;
@@ -33,12 +29,6 @@ export function ZoneChoice({ onChoose }) {
     );
   }
 
-  const options = zonesQuery.data.map((zone) => ({
-    value: zone.id,
-    label: zone.name,
-    description: describeZone(zone, formatArea),
-    leading: <ZoneThumbnail zone={zone} />,
-  }));
   return (
     <View style={[styles.column, { paddingBottom: bottomInset }]}>
       <SectionHeading title={t('zoneChoice.heading')} />

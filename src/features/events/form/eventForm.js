@@ -11,8 +11,11 @@ import { buildTimeValues, resolveTimes, selectTimeErrors } from './eventTimes';
 import { applyPumpDefaults, findPump } from './pumpDefaults';
 import { canBecomeRun } from './saveConfirmations';
 
+// The values that an ActiveRun has no field for.
+const RUN_DRAFT_FIELDS = ['meterMode', 'volumeM3', 'endMeterReading', 'photoId', 'cost', 'crop', 'notes'];
+
 export function buildEventValues(context) {
-  const { event, run, zone, farm, deviceUserName, decimalSeparator } = context;
+  const { event, run, runDraft, zone, farm, deviceUserName, decimalSeparator } = context;
   const hasManualCost = event?.costSource === 'manual' && event.cost !== null;
   return {
     pumpId: (event ?? run)?.pumpId ?? null,
@@ -24,7 +27,15 @@ export function buildEventValues(context) {
     notes: event?.notes ?? '',
     recordedBy: (event ? event.recordedBy : deviceUserName || run?.recordedBy) ?? '',
     photoId: event?.photoId ?? null,
+    ...runDraft,
   };
+}
+
+/** Returns what the user entered and a run cannot hold, or `null`. buildEventValues restores it when the run stops. */
+export function buildRunDraft(values, context) {
+  const initialValues = buildEventValues(context);
+  const editedFields = RUN_DRAFT_FIELDS.filter((field) => values[field] !== initialValues[field]);
+  return editedFields.length > 0 ? Object.fromEntries(editedFields.map((field) => [field, values[field]])) : null;
 }
 
 // An override that is not a number makes its total NaN, which the validator reports. It never falls back to a rate.
@@ -62,15 +73,18 @@ function parseFields(formValues, context) {
   };
 }
 
-/** Returns the event that `values` describe. A field of a stored event that no edit affects keeps its exact value. */
+/**
+ * Returns the event that `values` describe. While a stored event keeps its pump, a field that no edit affects keeps its
+ * exact value.
+ */
 export function parseEventValues(values, context) {
   const fields = parseFields(values, context);
-  if (!context.event) {
-    return fields;
+  if (fields.pumpId !== context.event?.pumpId) {
+    return { ...context.event, ...fields };
   }
   const uneditedFields = parseFields(buildEventValues(context), context);
   const changedEntries = Object.entries(fields).filter(([name, value]) => value !== uneditedFields[name]);
-  return { ...context.event, ...Object.fromEntries(changedEntries) };
+  return { ...context.event, ...Object.fromEntries(changedEntries), zoneId: fields.zoneId };
 }
 
 /** Returns `{ field: { code, ...params } }`. An event that can become a run needs no valid end or end reading. */

@@ -3,7 +3,7 @@ import { calculatePumpedVolumeM3 } from '../../../domain/eventTotals';
 import { formatDecimalInput } from '../../../domain/numbers';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { parseEventValues } from '../form/eventForm';
+import { buildRunDraft, parseEventValues } from '../form/eventForm';
 import { convertEventToRun } from '../form/runForm';
 import {
   canBecomeRun,
@@ -22,10 +22,11 @@ export function useEventSubmit(context) {
   const { saveEvent } = useEventActions(context);
   const { startRun } = useRunActions();
 
-  function confirmRun({ start }) {
+  function confirmRun({ start }, draft) {
+    const message = t('futureEnd.message', { start: formatDayAndTime(start) });
     return confirmAction({
       title: t('futureEnd.title'),
-      message: t('futureEnd.message', { start: formatDayAndTime(start) }),
+      message: draft ? `${message}\n\n${t('futureEnd.draftMessage')}` : message,
       confirmLabel: t('futureEnd.confirm'),
       cancelLabel: t('futureEnd.cancel'),
     });
@@ -69,7 +70,8 @@ export function useEventSubmit(context) {
   return async function submitEvent(values, formikHelpers) {
     const event = parseEventValues(values, context);
     if (canBecomeRun(event, context)) {
-      return (await confirmRun(event)) && startRun(convertEventToRun(event), context.zone);
+      const draft = buildRunDraft(values, context);
+      return (await confirmRun(event, draft)) && startRun({ run: convertEventToRun(event), zone: context.zone, draft });
     }
     if (needsRolloverConfirmation(event, context) && !(await confirmRollover(event, formikHelpers))) {
       return false;

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
@@ -8,7 +9,7 @@ import { getRecordingTarget, listSelectablePumps } from '../../../services/datab
 
 /**
  * Loads what the event and run forms need besides their values. `context` is `null` while `queries` load, and when
- * `isTargetMissing` because the zone, event or run has been deleted.
+ * `isTargetMissing` because the zone, event or run has been deleted. `context.selectZone(zone)` replaces its `zone`.
  */
 export function useRecordingContext({ zoneId, eventId, runId, isRepeat = false }) {
   const { randomUUID } = useAdapters();
@@ -16,6 +17,7 @@ export function useRecordingContext({ zoneId, eventId, runId, isRepeat = false }
   const farm = useFarm();
   const now = useNow();
   const [newId] = useState(() => randomUUID());
+  const [selectedZone, selectZone] = useState(null);
 
   // Read once for each opening of the screen, so that a pull cannot replace the record under the user's edits.
   const targetQuery = useDatabaseQuery({
@@ -26,19 +28,22 @@ export function useRecordingContext({ zoneId, eventId, runId, isRepeat = false }
   });
   const target = targetQuery.data;
   const storedRecord = target?.event ?? target?.run;
+  const zone = selectedZone ?? target?.zone;
+  const storedPumpId = storedRecord && storedRecord.zoneId === zone.id ? storedRecord.pumpId : null;
 
   const pumpsQuery = useDatabaseQuery({
-    queryKey: ['selectablePumps', newId],
+    queryKey: ['selectablePumps', newId, zone?.id],
     tables: ['pump', 'zonePump', 'irrigationEvent'],
-    queryFn: (database) =>
-      listSelectablePumps(database, { zoneId: target.zone.id, storedPumpId: storedRecord?.pumpId }),
+    queryFn: (database) => listSelectablePumps(database, { zoneId: zone.id, storedPumpId }),
     enabled: Boolean(target),
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
   const pumps = pumpsQuery.data;
+  const id = storedRecord?.id ?? newId;
 
   return {
-    context: pumps ? { ...target, id: storedRecord?.id ?? newId, pumps, farm, isRepeat, now, decimalSeparator } : null,
+    context: pumps ? { ...target, id, zone, selectZone, pumps, farm, isRepeat, now, decimalSeparator } : null,
     isTargetMissing: target === null,
     queries: [targetQuery, pumpsQuery],
   };

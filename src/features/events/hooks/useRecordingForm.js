@@ -11,6 +11,7 @@ import { translateErrors } from '../../../i18n/translateErrors';
 export function useRecordingForm({ context, buildValues, validateValues, saveValues }) {
   const { t } = useTranslation('events');
   const [initialValues] = useState(() => buildValues(context));
+  const [initialZoneId] = useState(context.zone.id);
   const isSaveStarted = useRef(false);
 
   const form = useFormik({
@@ -18,7 +19,7 @@ export function useRecordingForm({ context, buildValues, validateValues, saveVal
     validate: (values) => translateErrors(validateValues(values, context), t),
     onSubmit: submitValues,
   });
-  const closeScreen = useCloseEditor(form.dirty);
+  const closeScreen = useCloseEditor(form.dirty || context.zone.id !== initialZoneId);
 
   // Formik validates when a value changes. Errors also depend on the assigned pumps and on the time.
   const { validateForm } = form;

@@ -9,9 +9,9 @@ export function useRunActions() {
   const { confirmAction } = useDialog();
   const writeWithToast = useWriteWithToast();
 
-  function startRun(run, zone) {
+  function startRun({ run, zone, draft }) {
     return writeWithToast({
-      write: (transaction) => runRepository.startRun(transaction, run),
+      write: (transaction) => runRepository.startRun(transaction, run, draft),
       undoWrite: (transaction) => runRepository.cancelRun(transaction, run.id),
       message: t('run.title', { zoneName: zone.name }),
     });
