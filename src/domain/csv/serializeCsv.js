@@ -2,6 +2,7 @@ import Big from 'big.js';
 import Papa from 'papaparse';
 
 const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_BREAK = '\r\n';
 
 // A spreadsheet evaluates a cell that starts with one of these characters. A negative number is exempt.
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r\n]/;
@@ -19,11 +20,20 @@ function formatCell(cell, decimalMark) {
 }
 
 /**
- * Returns `rows` as the CSV that a spreadsheet expects in a locale with `decimalSeparator`. A cell is text, a number,
+ * Returns `rows` as the lines that a spreadsheet expects in a locale with `decimalSeparator`. A cell is text, a number,
  * the result of createFixedCell, or `null`.
  */
-export function serializeCsv(rows, decimalSeparator) {
+export function serializeCsvChunk(rows, decimalSeparator) {
   const [decimalMark, delimiter] = decimalSeparator === ',' ? [',', ';'] : ['.', ','];
   const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalMark)));
-  return BYTE_ORDER_MARK + Papa.unparse(textRows, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  return Papa.unparse(textRows, { delimiter, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN });
+}
+
+/** Joins results of serializeCsvChunk into the text of one file. */
+export function joinCsvChunks(chunks) {
+  return BYTE_ORDER_MARK + chunks.join(LINE_BREAK);
+}
+
+export function serializeCsv(rows, decimalSeparator) {
+  return joinCsvChunks([serializeCsvChunk(rows, decimalSeparator)]);
 }

@@ -82,21 +82,31 @@ export function listCropGroups(reader) {
   );
 }
 
-/** Lists the events that match `filters`, oldest first, with the names of their zone, pump and water source. */
-export function listExportedEvents(reader, filters) {
+/** Lists the ids of the events that match `filters`, oldest first. */
+export async function listEventIds(reader, filters) {
   const where = buildWhereClause(filters);
+  const rows = await reader.getAll(
+    `SELECT id FROM irrigation_event AS event WHERE ${where.sql} ORDER BY start_at, id`,
+    where.params,
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Lists the events with `eventIds`, oldest first, with the names of their zone, pump and water source. */
+export function listExportedEvents(reader, eventIds) {
   return reader.getAll(
     `SELECT event.id, event.start_at AS start, event.end_at AS end, event.duration_h AS durationH, event.crop,
        event.flow_rate_m3h AS flowRateM3h, event.volume_m3 AS volumeM3, event.volume_source AS volumeSource,
        event.start_meter_reading AS startMeterReading, event.end_meter_reading AS endMeterReading,
        event.meter_factor_m3 AS meterFactorM3, event.cost, event.cost_source AS costSource,
-       event.recorded_by AS recordedBy, event.notes, zone.name AS zoneName, zone.area_ha AS areaHa,
-       pump.name AS pumpName, water_source.name AS waterSourceName, water_source.license_number AS licenseNumber
+       event.recorded_by AS recordedBy, event.notes, zone.name AS zoneName, zone.status AS zoneStatus,
+       zone.area_ha AS areaHa, pump.name AS pumpName, pump.status AS pumpStatus,
+       water_source.name AS waterSourceName, water_source.license_number AS licenseNumber
      FROM irrigation_event AS event
      LEFT JOIN zone ON zone.id = event.zone_id
      LEFT JOIN pump ON pump.id = event.pump_id
      LEFT JOIN water_source ON water_source.id = ${EVENT_WATER_SOURCE_ID}
-     WHERE ${where.sql} ORDER BY event.start_at, event.id`,
-    where.params,
+     WHERE event.id IN (SELECT value FROM json_each(?)) ORDER BY event.start_at, event.id`,
+    [JSON.stringify(eventIds)],
   );
 }

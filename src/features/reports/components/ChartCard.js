@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { getAxisWidth, PairedBarChart } from '../../../components/charts/PairedBarChart';
@@ -29,7 +29,7 @@ function PageButton({ isDisabled, ...buttonProps }) {
 }
 
 /** The report's volumes as bars. Rows that do not fit `width` with readable labels go on further pages of one scale. */
-export function ChartCard({ report, width, plotHeight }) {
+export const ChartCard = memo(function ChartCard({ report, width, plotHeight }) {
   const context = useTextContext();
   const { t, formatters } = context;
   const { fontScale } = useLayout();
@@ -95,7 +95,7 @@ export function ChartCard({ report, width, plotHeight }) {
       <PairedBarChart groups={groups} slotCount={slotCount} axis={axis} width={chartWidth} height={plotHeight} />
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },

@@ -1,10 +1,13 @@
 import { createTimestampFormatter } from '../../../domain/csv/localTimestamps';
-import { serializeCsv } from '../../../domain/csv/serializeCsv';
+import { joinCsvChunks, serializeCsvChunk } from '../../../domain/csv/serializeCsv';
 import { calculateDepthMm } from '../../../domain/depth';
 import { roundTo } from '../../../domain/numbers';
+import { listEventIds, listExportedEvents } from '../../../services/database/reportQueries';
 import { getColumnHeading } from '../columns';
+import { getRecordName } from '../tableText';
 import { createFigureCell } from './csvCells';
 
+const PAGE_SIZE = 1000;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 // Enough to reproduce a calculated volume from the printed hours and flow rate.
@@ -28,10 +31,10 @@ function listEventColumns({ t, farm }) {
     createColumn('start', (event) => formatTimestamp(event.start)),
     createColumn('end', (event) => formatTimestamp(event.end)),
     createColumn('hours', (event) => roundTo(event.durationH, HOURS_DECIMALS)),
-    createColumn('zone', (event) => event.zoneName),
+    createColumn('zone', (event) => getRecordName({ name: event.zoneName, status: event.zoneStatus }, t)),
     createFigureColumn('areaHa'),
     createColumn('crop'),
-    createColumn('pump', (event) => event.pumpName),
+    createColumn('pump', (event) => getRecordName({ name: event.pumpName, status: event.pumpStatus }, t)),
     createColumn('flowRateM3h'),
     createColumn('waterSource', (event) => event.waterSourceName),
     createColumn('licenseNumber'),
@@ -49,9 +52,22 @@ function listEventColumns({ t, farm }) {
   ];
 }
 
-/** Returns the rows of listExportedEvents as CSV: a header, then one row for each event. */
-export function buildEventCsv(events, context) {
+/**
+ * Returns the events that match `filters` as CSV: a header, then one row for each. It awaits `onProgress(fraction)`
+ * after each page of events, so that a caller on the UI thread can let the screen update.
+ */
+export async function buildEventCsv(reader, { filters, onProgress }, context) {
   const columns = listEventColumns(context);
-  const rows = events.map((event) => columns.map((column) => column.getCell(event)));
-  return serializeCsv([columns.map((column) => column.heading), ...rows], context.formatters.decimalSeparator);
+  const { decimalSeparator } = context.formatters;
+  // The ids are read at once, so that a pull between two pages cannot repeat or skip an event.
+  const eventIds = await listEventIds(reader, filters);
+  const pageCount = Math.ceil(eventIds.length / PAGE_SIZE);
+  const chunks = [serializeCsvChunk([columns.map((column) => column.heading)], decimalSeparator)];
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const events = await listExportedEvents(reader, eventIds.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE));
+    const rows = events.map((event) => columns.map((column) => column.getCell(event)));
+    chunks.push(serializeCsvChunk(rows, decimalSeparator));
+    await onProgress?.((pageIndex + 1) / pageCount);
+  }
+  return joinCsvChunks(chunks);
 }

@@ -3,17 +3,14 @@ import { buildFarm, buildPump, buildWaterSource, buildZone } from '../../../../t
 import { openTestDatabase } from '../../../../test/openTestDatabase';
 import { createTextContext, YEAR_2026 } from '../../../../test/reportFixtures';
 import { buildReportRecords } from '../../../../test/reportRecords';
-import { listExportedEvents } from '../../../services/database/reportQueries';
 import { buildEventCsv } from './eventCsv';
 
-async function exportEvents(eventOverrides) {
+async function exportEvents(eventOverrides, { zones = [buildZone()], onProgress } = {}) {
   const waterSource = buildWaterSource();
-  const records = buildReportRecords([buildZone()], eventOverrides, buildPump({ waterSourceId: waterSource.id }));
-  const events = await listExportedEvents(
-    await openTestDatabase({ ...records, waterSource: [waterSource] }),
-    YEAR_2026,
-  );
-  const csv = buildEventCsv(events, createTextContext({ farm: buildFarm({ timeZone: 'Australia/Brisbane' }) }));
+  const records = buildReportRecords(zones, eventOverrides, buildPump({ waterSourceId: waterSource.id }));
+  const database = await openTestDatabase({ ...records, waterSource: [waterSource] });
+  const context = createTextContext({ farm: buildFarm({ timeZone: 'Australia/Brisbane' }) });
+  const csv = await buildEventCsv(database, { filters: YEAR_2026, onProgress }, context);
   return Papa.parse(csv, { header: true }).data;
 }
 
@@ -53,4 +50,28 @@ test('a row names its zone, pump, water source and recorder', async () => {
 
 test('notes that start like a formula stay text', async () => {
   expect(await exportEvents([{ notes: '- filter\n- riser' }])).toMatchObject([{ Notes: "'- filter\n- riser" }]);
+});
+
+test('an archived zone is marked, so that it differs from its replacement as it does in the table', async () => {
+  expect(await exportEvents([{}], { zones: [buildZone({ status: 'archived' })] })).toMatchObject([
+    { Zone: 'North Block (archived)' },
+  ]);
+});
+
+describe('with more events than one page holds', () => {
+  const events = Array.from({ length: 1001 }, () => ({}));
+
+  test('each event has one row', async () => {
+    const eventIds = (await exportEvents(events)).map((row) => row['Event ID']);
+
+    expect([eventIds.length, new Set(eventIds).size]).toEqual([1001, 1001]);
+  });
+
+  test('progress is reported after each page', async () => {
+    const onProgress = jest.fn();
+
+    await exportEvents(events, { onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
 });

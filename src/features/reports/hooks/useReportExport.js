@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useDatabase } from '../../../hooks/useDatabase';
 import { useDialog } from '../../../hooks/useDialog';
-import { listExportedEvents, listZonesById } from '../../../services/database/reportQueries';
+import { listZonesById } from '../../../services/database/reportQueries';
 import { buildEventCsv } from '../exports/eventCsv';
 import { buildReportCsv } from '../exports/reportCsv';
 import { buildReportHtml } from '../exports/reportHtml';
@@ -16,7 +17,10 @@ const ICONS_BY_EXPORT = {
   statement: 'file-document-outline',
 };
 
-/** Returns `chooseExport`, which asks what to export from `report` and shares it, and `isExporting`. */
+/**
+ * Returns `chooseExport`, which asks what to export from `report` and shares it, `isExporting`, and `progressFraction`,
+ * which is `null` except between the pages of an event export.
+ */
 export function useReportExport(report) {
   const context = useTextContext();
   const { t } = context;
@@ -24,12 +28,25 @@ export function useReportExport(report) {
   const database = useDatabase();
   const filterOptions = useFilterOptions();
   const { chooseOption } = useDialog();
+  const [progressFraction, setProgressFraction] = useState(null);
+
+  async function renderProgress(fraction) {
+    setProgressFraction(fraction < 1 ? fraction : null);
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+
+  async function exportEvents() {
+    try {
+      return await buildEventCsv(database, { filters: report.filters, onProgress: renderProgress }, context);
+    } finally {
+      setProgressFraction(null);
+    }
+  }
 
   const share = useShareMutation(async (kind) => {
     const range = report.filters;
     if (kind === 'events') {
-      const events = await listExportedEvents(database, report.filters);
-      return { nameParts: [t('fileNames.events')], range, csv: buildEventCsv(events, context) };
+      return { nameParts: [t('fileNames.events')], range, csv: await exportEvents() };
     }
     const nameParts = [t(`fileNames.${report.groupBy}`)];
     if (kind === 'table') {
@@ -55,5 +72,5 @@ export function useReportExport(report) {
     }
   }
 
-  return { chooseExport, isExporting: share.isPending };
+  return { chooseExport, isExporting: share.isPending, progressFraction };
 }

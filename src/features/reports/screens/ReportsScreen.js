@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { getRowFilters } from '../../../domain/reports/report';
 import { useLayout } from '../../../hooks/useLayout';
 import { ExportPage } from '../components/ExportPage';
+import { ExportProgress } from '../components/ExportProgress';
 import { PhoneReport } from '../components/PhoneReport';
 import { TabletReport } from '../components/TabletReport';
 import { useReport } from '../hooks/useReport';
@@ -17,7 +18,7 @@ export function ReportsScreen({ navigation }) {
   const dispatch = useDispatch();
   const { sort } = useSelector(selectReportOptions);
   const { query, report, isUpdating } = useReport();
-  const { chooseExport, isExporting } = useReportExport(report);
+  const { chooseExport, isExporting, progressFraction } = useReportExport(report);
   const table = useMemo(() => report && formatReportTable(report, context), [report, context]);
 
   const openRowEvents = useCallback(
@@ -50,6 +51,7 @@ export function ReportsScreen({ navigation }) {
   return (
     <ExportPage title={context.t('tabs.reports')} icon="chart-bar" exportAction={exportAction}>
       {isTablet ? <TabletReport exportAction={exportAction} {...reportProps} /> : <PhoneReport {...reportProps} />}
+      {progressFraction !== null && <ExportProgress fraction={progressFraction} />}
     </ExportPage>
   );
 }
