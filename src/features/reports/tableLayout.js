@@ -5,14 +5,29 @@ export const ROW_PADDING = 6;
 const MIN_NAME_WIDTH = 116;
 const NAME_LINE_COUNT = 3;
 
-// The widths of Inter's characters: a bold tabular digit and separator at 14 dp, and an average letter at 12 dp.
+// The widths of Inter's characters: a bold tabular digit and separator at 14 dp, and a bold and a regular letter at 12 dp.
 const DIGIT_WIDTH = 9.2;
 const SEPARATOR_WIDTH = 4.5;
 const HEADING_LETTER_WIDTH = 6.6;
+const CAPTION_LETTER_WIDTH = 5.8;
 
 function estimateFigureWidth(text) {
   const separatorCount = text.split(/[.,\s]/).length - 1;
   return (text.length - separatorCount) * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH;
+}
+
+/** Lists the width of the widest figure in each column. */
+function listFigureWidths({ columns, rows, total }) {
+  return columns.map((_, index) => {
+    const texts = [...rows, total].flatMap(({ cells }) => [cells[index].text, cells[index].change ?? '']);
+    return Math.max(...texts.map(estimateFigureWidth));
+  });
+}
+
+/** Returns the width that fits each figure of `table` under its heading, as a card shows it. */
+export function estimateCardFigureWidth(table, fontScale) {
+  const headingWidths = table.columns.map(({ heading }) => heading.length * CAPTION_LETTER_WIDTH);
+  return Math.max(...listFigureWidths(table), ...headingWidths) * fontScale + SPACE.xs;
 }
 
 /**
@@ -20,13 +35,11 @@ function estimateFigureWidth(text) {
  * column from rows that it has not rendered, so widths are estimated from the text.
  * Headings wrap only when `availableWidth` needs it.
  */
-export function estimateTableLayout({ columns, rows, total }, availableWidth, fontScale) {
+export function estimateTableLayout(table, availableWidth, fontScale) {
+  const { columns, rows } = table;
   const maxNameLength = Math.max(...rows.map((row) => row.name.length));
   const nameWidth = Math.max(MIN_NAME_WIDTH, (maxNameLength * DIGIT_WIDTH) / NAME_LINE_COUNT) * fontScale;
-  const figureWidths = columns.map((_, index) => {
-    const texts = [...rows, total].flatMap(({ cells }) => [cells[index].text, cells[index].change ?? '']);
-    return Math.max(...texts.map(estimateFigureWidth));
-  });
+  const figureWidths = listFigureWidths(table);
 
   function estimateLayout(splitHeading) {
     const columnWidths = columns.map(({ heading }, index) => {

@@ -4,14 +4,15 @@ import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
 
-const FIGURE_LINE_COUNT = 2;
+const MIN_LINE_COUNT = 2;
 
 /** One row of a table from tableText.js, as a phone shows it: the name and volume above every other figure. */
-export function FigureCard({ row, columns, isTotal = false, onPress }) {
+export function FigureCard({ row, columns, maxFiguresPerLine, isTotal = false, onPress }) {
   const figures = columns.map((column, index) => ({ ...column, ...row.cells[index] }));
   const volume = figures.find(({ id }) => id === 'volumeM3');
   const otherFigures = figures.filter((figure) => figure !== volume);
-  const minWidth = `${Math.floor(100 / Math.ceil(otherFigures.length / FIGURE_LINE_COUNT))}%`;
+  const figuresPerLine = Math.min(Math.ceil(otherFigures.length / MIN_LINE_COUNT), maxFiguresPerLine);
+  const minWidth = `${Math.floor(100 / figuresPerLine)}%`;
   const containerProps = onPress ? { onPress: () => onPress(row.key) } : { accessible: true, role: 'group' };
   return (
     <Surface style={[styles.card, isTotal && styles.total]} {...containerProps}>
@@ -58,6 +59,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   name: { flexShrink: 1 },
   volume: { flexGrow: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginRight: -SPACE.sm },
-  figure: { paddingRight: SPACE.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
+  figure: { paddingRight: 2 },
 });

@@ -1,23 +1,33 @@
 import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/metrics';
 import { useLayout } from '../../../hooks/useLayout';
+import { estimateCardFigureWidth } from '../tableLayout';
 import { FigureCard } from './FigureCard';
 
 // Otherwise FlashList follows the first visible row to its new position after a sort.
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+// The padding of the list and of a card, on both sides.
+const HORIZONTAL_PADDING = 4 * SPACE.lg;
+
 /** A phone's whole scrolling page: `children`, then the total and the rows of `table`, if any, as cards. */
 export function FigureCardList({ table, onPressRow, children }) {
-  const { bottomInset } = useLayout();
+  const { width, fontScale, bottomInset } = useLayout();
+  const figureWidth = useMemo(() => table && estimateCardFigureWidth(table, fontScale), [table, fontScale]);
+  const cardProps = table && {
+    columns: table.columns,
+    maxFiguresPerLine: Math.max(1, Math.floor((width - HORIZONTAL_PADDING) / figureWidth)),
+  };
   return (
     <FlashList
       data={table?.rows ?? []}
-      renderItem={({ item }) => <FigureCard row={item} columns={table.columns} onPress={onPressRow} />}
+      renderItem={({ item }) => <FigureCard row={item} onPress={onPressRow} {...cardProps} />}
       ListHeaderComponent={
         <>
           <View style={styles.header}>{children}</View>
-          {table && <FigureCard isTotal row={table.total} columns={table.columns} />}
+          {table && <FigureCard isTotal row={table.total} {...cardProps} />}
         </>
       }
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

@@ -1,11 +1,18 @@
 import { useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { SIZE } from '../../../constants/metrics';
 import { useLayout } from '../../../hooks/useLayout';
 import { estimateTableLayout } from '../tableLayout';
 import { FigureTableHeader } from './FigureTableHeader';
 import { FigureTableRow } from './FigureTableRow';
 
-const MIN_ROWS_HEIGHT = 264;
+const MIN_WHOLE_ROW_COUNT = 5;
+
+// The list ends in half a row. After a whole one, the total below would seem to be the sum of the visible rows.
+function getMaxRowsHeight(availableHeight) {
+  const wholeRowCount = Math.max(MIN_WHOLE_ROW_COUNT, Math.floor(availableHeight / SIZE.touchTarget - 0.5));
+  return (wholeRowCount + 0.5) * SIZE.touchTarget;
+}
 
 /**
  * Shows a `table` from tableText.js in `width`, scrolling sideways if it needs more. Its rows scroll between a fixed
@@ -14,7 +21,7 @@ const MIN_ROWS_HEIGHT = 264;
  */
 export function FigureTable({ table, width, reservedHeight, sort, onSort, onPressRow }) {
   const { fontScale, height, insets } = useLayout();
-  const maxRowsHeight = Math.max(MIN_ROWS_HEIGHT, height - insets.top - reservedHeight);
+  const maxRowsHeight = getMaxRowsHeight(height - insets.top - reservedHeight);
   const layout = useMemo(() => estimateTableLayout(table, width, fontScale), [table, width, fontScale]);
 
   return (

@@ -13,7 +13,8 @@ export function RangeChip({ selection, onChange }) {
   const { formatDateRange } = useFormatters();
   const calendar = useFarmCalendar();
   const [isOpen, setIsOpen] = useState(false);
-  const dates = formatDateRange(resolveRange(selection, calendar));
+  // On a narrow screen the label wraps before the dates, not inside one.
+  const dates = formatDateRange(resolveRange(selection, calendar)).replaceAll(' ', '\u00A0');
 
   function selectRange(newSelection) {
     setIsOpen(false);

@@ -7,8 +7,8 @@ import { FormPage } from '../../../components/common/FormPage';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { getSeasonStartYear } from '../../../domain/seasons';
 import { useAdapters } from '../../../hooks/useAdapters';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFarm } from '../../../hooks/useFarm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToast } from '../../../hooks/useToast';
@@ -39,13 +39,8 @@ export function WaterSourceForm({ waterSourceId, waterSources, pumps, title, onC
     validate: (values) => translateErrors(validateFormValues(values, decimalSeparator), t),
     onSubmit: submitValues,
   });
-  const disableGuard = useDiscardGuard(form.dirty);
+  const closeEditor = useCloseEditor(form.dirty);
   const confirmDeletion = useWaterSourceDeletion(closeEditor);
-
-  function closeEditor() {
-    disableGuard();
-    onClose();
-  }
 
   function submitValues(values) {
     const input = { waterSource: { id, ...parseFormValues(values, decimalSeparator) }, pumpIds: values.pumpIds };

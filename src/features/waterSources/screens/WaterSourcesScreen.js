@@ -29,7 +29,7 @@ function WaterSourceCard({ usage, pumps, navigation }) {
           label={t('statement')}
           aria-label={t('statementFor', { name })}
           onPress={() => navigation.navigate('WaterStatement', { waterSourceId })}
-          style={styles.statementButton}
+          style={styles.button}
         />
         <ActionButton
           variant="neutral"
@@ -37,6 +37,7 @@ function WaterSourceCard({ usage, pumps, navigation }) {
           label={t('actions.edit')}
           aria-label={t('editSource', { name })}
           onPress={() => navigation.navigate('WaterSourceEditor', { waterSourceId })}
+          style={styles.button}
         />
       </View>
     </Surface>
@@ -70,6 +71,6 @@ export function WaterSourcesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  statementButton: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
 });
