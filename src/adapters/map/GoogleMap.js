@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/mapProjection';
@@ -21,8 +21,10 @@ export function GoogleMap({
   onPress,
 }) {
   const [nativeInitialCamera] = useState(() => toNativeCamera(initialCamera));
+  const [readyCount, setReadyCount] = useState(0);
   const nativeMap = useRef(null);
   const isReady = useRef(false);
+  const idleCamera = useRef(initialCamera);
   const pendingCamera = useRef(null);
   const touchPoint = useRef(null);
 
@@ -36,6 +38,7 @@ export function GoogleMap({
 
   function handleMapReady() {
     isReady.current = true;
+    setReadyCount((count) => count + 1);
     if (pendingCamera.current) {
       moveCamera(pendingCamera.current);
     }
@@ -45,8 +48,25 @@ export function GoogleMap({
     if (isReady.current) {
       pendingCamera.current = null;
     }
-    onCameraIdle(convertRegionToCamera(region, frame));
+    idleCamera.current = convertRegionToCamera(region, frame);
+    onCameraIdle(idleCamera.current);
   }
+
+  // The projection assumes that the camera stays at the center of the padded area. After a change of padding the
+  // library moves it there only on Android, where that cancels a running animation. The delay orders the command
+  // after the native props.
+  const scheduleCameraRestore = useEffectEvent(() => {
+    const camera = pendingCamera.current ?? idleCamera.current;
+    return requestAnimationFrame(() => moveCamera(pendingCamera.current ?? camera));
+  });
+
+  useEffect(() => {
+    if (!isReady.current) {
+      return undefined;
+    }
+    const requestId = scheduleCameraRestore();
+    return () => cancelAnimationFrame(requestId);
+  }, [frame]);
 
   function recordTouch({ nativeEvent }) {
     touchPoint.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
@@ -85,15 +105,18 @@ export function GoogleMap({
       onPress={({ nativeEvent }) => onPress(fromLatLng(nativeEvent.coordinate))}
       onMarkerPress={handleMarkerPress}
     >
-      {polygons.map((polygon) => (
-        <PolygonOverlay key={polygon.id} {...polygon} />
-      ))}
-      {lines.map((line) => (
-        <LineOverlay key={line.id} line={line} />
-      ))}
-      {labels.map((label) => (
-        <LabelOverlay key={label.id} label={label} />
-      ))}
+      {/* When a covered screen returns, Android redraws each overlay with its first props. The key replaces them. */}
+      <Fragment key={readyCount}>
+        {polygons.map((polygon) => (
+          <PolygonOverlay key={polygon.id} {...polygon} />
+        ))}
+        {lines.map((line) => (
+          <LineOverlay key={line.id} line={line} />
+        ))}
+        {labels.map((label) => (
+          <LabelOverlay key={label.id} label={label} />
+        ))}
+      </Fragment>
     </NativeMapView>
   );
 }

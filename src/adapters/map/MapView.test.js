@@ -18,7 +18,10 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => mockNativeMap);
       return <View testID="native-map" {...props} />;
     },
-    Polygon: (props) => mockRenderPolygon(props) ?? null,
+    Polygon(props) {
+      mockRenderPolygon(props);
+      return <View testID="polygon" />;
+    },
     Polyline: (props) => <View testID="polyline" {...props} />,
     Marker: (props) => <View testID="marker" {...props} />,
   };
@@ -60,6 +63,7 @@ function buildRegion(camera) {
   };
 }
 
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 test('mounts no native map before it has a camera', async () => {
@@ -116,6 +120,53 @@ test('does not repeat a finished camera move when the native map is ready again'
   await fireMapEvent('regionChangeComplete', buildRegion(CAMERA));
   await fireMapEvent('mapReady');
   expect(mockNativeMap.animateCamera).toHaveBeenCalledTimes(1);
+});
+
+describe('after a change of padding', () => {
+  const TARGET = { center: { lat: 1, lng: 2 }, zoom: 15 };
+  const NATIVE_CENTER = { latitude: expect.closeTo(1, 8), longitude: expect.closeTo(2, 8) };
+  const UNPADDED_FRAME = { ...FRAME, padding: { top: 0, right: 0, bottom: 0, left: 0 } };
+
+  test('moves the camera to its last idle position', async () => {
+    const props = await renderMap();
+    await fireMapEvent('mapReady');
+    await fireMapEvent('regionChangeComplete', buildRegion(TARGET));
+    await screen.rerender(<MapView {...props} frame={UNPADDED_FRAME} />);
+    jest.runOnlyPendingTimers();
+    expect(mockNativeMap.animateCamera.mock.lastCall[0].center).toEqual(NATIVE_CENTER);
+  });
+
+  test('repeats the camera move that the change interrupted', async () => {
+    const props = await renderMap();
+    await fireMapEvent('mapReady');
+    props.ref.current.moveCamera(TARGET);
+    await screen.rerender(<MapView {...props} frame={UNPADDED_FRAME} />);
+    await fireMapEvent('regionChangeComplete', buildRegion(CAMERA));
+    jest.runOnlyPendingTimers();
+    expect(mockNativeMap.animateCamera.mock.calls[1][0].center).toEqual(NATIVE_CENTER);
+  });
+});
+
+test('mounts new overlays when the native map is ready again', async () => {
+  await renderMap();
+  await fireMapEvent('mapReady');
+  const firstPolygon = screen.getByTestId('polygon');
+  await fireMapEvent('mapReady');
+  expect(screen.getByTestId('polygon')).not.toBe(firstPolygon);
+});
+
+test('mounts a new polygon on iOS when a hole moves', async () => {
+  const props = await renderMap();
+  const firstPolygon = screen.getByTestId('polygon');
+  await screen.rerender(<MapView {...props} polygons={[{ ...POLYGON, holes: [buildScreenRectangle(60, 60, 50)] }]} />);
+  expect(screen.getByTestId('polygon')).not.toBe(firstPolygon);
+});
+
+test('keeps the polygon mounted when only its boundary moves', async () => {
+  const props = await renderMap();
+  const firstPolygon = screen.getByTestId('polygon');
+  await screen.rerender(<MapView {...props} polygons={[{ ...POLYGON, boundary: buildScreenRectangle(0, 0, 310) }]} />);
+  expect(screen.getByTestId('polygon')).toBe(firstPolygon);
 });
 
 test('reports a tap as a coordinate', async () => {

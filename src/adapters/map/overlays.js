@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Marker, Polygon, Polyline } from 'react-native-maps';
 import { toLatLng } from './conversions';
 
@@ -9,8 +9,11 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 // No overlay is tappable, because a tappable one consumes the map's taps.
 
 export const PolygonOverlay = memo(function PolygonOverlay(polygon) {
+  // iOS compares holes only by their vertex counts, so a moved vertex needs a new polygon.
+  const key = Platform.OS === 'ios' ? JSON.stringify(polygon.holes) : undefined;
   return (
     <Polygon
+      key={key}
       coordinates={polygon.boundary.map(toLatLng)}
       holes={polygon.holes.map((hole) => hole.map(toLatLng))}
       fillColor={polygon.fillColor}
