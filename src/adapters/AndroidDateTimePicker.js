@@ -1,25 +1,36 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 
-/** Android has separate date and time dialogs, so "datetime" mode opens one after the other. */
+/** Resolves to the chosen date, or to `null` when the dialog is dismissed or cannot open. */
+function openDialog(options) {
+  return new Promise((resolve) => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (_event, date) => resolve(date),
+      onDismiss: () => resolve(null),
+      onError: () => resolve(null),
+    });
+  });
+}
+
+/**
+ * Android has separate date and time dialogs, so "datetime" mode opens one after the other. They open once, on mount:
+ * the library's component opens them again on each render, which resets the user's selection.
+ */
 export function AndroidDateTimePicker({ mode, value, timeZone, onConfirm, onCancel }) {
-  const [dialog, setDialog] = useState({ mode: 'date', value: new Date(value) });
+  const pickDate = useEffectEvent(async () => {
+    const date = await openDialog({ mode: 'date', value: new Date(value), timeZoneName: timeZone });
+    return date && mode === 'datetime' ? openDialog({ mode: 'time', value: date, timeZoneName: timeZone }) : date;
+  });
+  const reportResult = useEffectEvent((date) => (date ? onConfirm(date.toISOString()) : onCancel()));
 
-  function confirmDialog(event, date) {
-    if (mode === 'datetime' && dialog.mode === 'date') {
-      setDialog({ mode: 'time', value: date });
-    } else {
-      onConfirm(date.toISOString());
-    }
-  }
+  useEffect(() => {
+    pickDate().then((date) => reportResult(date));
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+      DateTimePickerAndroid.dismiss('time');
+    };
+  }, []);
 
-  return (
-    <NativeDateTimePicker
-      key={dialog.mode}
-      {...dialog}
-      timeZoneName={timeZone}
-      onValueChange={confirmDialog}
-      onDismiss={onCancel}
-    />
-  );
+  return null;
 }

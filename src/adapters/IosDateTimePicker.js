@@ -1,15 +1,14 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../components/common/ActionButton';
 import { Sheet } from '../components/common/Sheet';
+import { truncateToMinute } from '../domain/duration';
 
 export function IosDateTimePicker({ title, mode, value, timeZone, onConfirm, onCancel }) {
   const { t } = useTranslation();
   const [date, setDate] = useState(new Date(value));
-  const confirmDate = () => onConfirm(DateTime.fromJSDate(date).toUTC().startOf('minute').toISO());
 
   return (
     <Sheet isVisible title={title} onClose={onCancel}>
@@ -19,10 +18,10 @@ export function IosDateTimePicker({ title, mode, value, timeZone, onConfirm, onC
         mode={mode}
         value={date}
         timeZoneName={timeZone}
-        onValueChange={(event, selectedDate) => setDate(selectedDate)}
+        onValueChange={(_event, selectedDate) => setDate(selectedDate)}
         style={styles.picker}
       />
-      <ActionButton label={t('actions.done')} onPress={confirmDate} />
+      <ActionButton label={t('actions.done')} onPress={() => onConfirm(truncateToMinute(date.toISOString()))} />
     </Sheet>
   );
 }
