@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 export const appState = {
   /** Calls `listener(isForeground)` on each change. Returns the unsubscribe function. */
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+    // iOS reports "inactive" while the app is still visible, such as behind a permission prompt.
+    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
     return () => subscription.remove();
   },
 };

@@ -1,6 +1,9 @@
 import * as Haptics from 'expo-haptics';
 
+// Callers do not await feedback, so a rejection would be reported as an unhandled one.
+function ignoreError() {}
+
 export const haptics = {
-  notifySuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  notifySelection: () => Haptics.selectionAsync(),
+  notifySuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignoreError),
+  notifySelection: () => Haptics.selectionAsync().catch(ignoreError),
 };

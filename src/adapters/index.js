@@ -15,6 +15,7 @@ import { photos } from './photos';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { sqlite } from './sqlite';
+import { temporaryFiles } from './temporaryFiles';
 
 export const nativeAdapters = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
@@ -34,5 +35,6 @@ export const nativeAdapters = {
   secureStore,
   sharing,
   sqlite,
+  temporaryFiles,
   WebSocket,
 };
