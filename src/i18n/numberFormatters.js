@@ -1,6 +1,7 @@
 import { convertFlowFromM3h, FLOW_UNIT_SYMBOLS } from '../domain/flowUnits';
 import { METER_UNITS_BY_FACTOR } from '../domain/meters';
 import { getCurrencyExponent, toMajorUnits } from '../domain/money';
+import { roundTo } from '../domain/numbers';
 
 const MISSING_VALUE = '–';
 const RATE_EXTRA_DECIMALS = 4;
@@ -20,7 +21,8 @@ export function createNumberFormatters({ locale, currency }) {
       const options = { style, currency, minimumFractionDigits, maximumFractionDigits };
       formatCache.set(cacheKey, new Intl.NumberFormat(locale.languageTag, options));
     }
-    return formatCache.get(cacheKey).format(value);
+    // Hermes on iOS rounds a tie to even, which would differ from Android and from the CSV files.
+    return formatCache.get(cacheKey).format(Number.isFinite(value) ? roundTo(value, maximumFractionDigits) : value);
   }
 
   function formatMinorUnits(minorUnits, style, maxDecimals = exponent) {

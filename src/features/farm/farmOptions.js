@@ -1,6 +1,6 @@
 import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import { data as currencies } from 'currency-codes';
-import { Info } from 'luxon';
+import { DateTime } from 'luxon';
 
 export const CURRENCY_OPTIONS = currencies.map(({ code, currency }) => ({
   value: code,
@@ -17,5 +17,9 @@ export function getTimeZoneOptions(currentTimeZone) {
 }
 
 export function getMonthOptions(language) {
-  return Info.months('long', { locale: language }).map((label, index) => ({ value: index + 1, label }));
+  // Luxon's Info.months uses formatToParts, which finds no month in a stand-alone month name on iOS.
+  const dates = Array.from({ length: 12 }, (_, index) =>
+    DateTime.fromObject({ month: index + 1 }, { locale: language }),
+  );
+  return dates.map((date) => ({ value: date.month, label: date.toLocaleString({ month: 'long' }) }));
 }
