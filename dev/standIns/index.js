@@ -31,5 +31,6 @@ export const previewAdapters = {
   secureStore,
   sharing,
   sqlite,
+  temporaryFiles: { async deleteAll() {} },
   WebSocket,
 };

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 let wasDeniedSinceLaunch = false;
 
@@ -7,7 +8,7 @@ export const location = {
   async getPermission() {
     const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
     // Android also reports "denied" once an "Only this time" grant has expired.
-    const canRequest = status === 'denied' && canAskAgain && !wasDeniedSinceLaunch;
+    const canRequest = Platform.OS === 'android' && status === 'denied' && canAskAgain && !wasDeniedSinceLaunch;
     return canRequest ? 'undetermined' : status;
   },
 

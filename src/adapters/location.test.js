@@ -12,6 +12,7 @@ let location;
 // The adapter has module state, so each test loads it as a new launch would.
 beforeEach(() => {
   jest.resetModules();
+  require('react-native').Platform.OS = 'android';
   Location = require('expo-location');
   ({ location } = require('./location'));
 });

@@ -78,6 +78,7 @@ export function createFakeAdapters({ api, locale }) {
     secureStore: createFakeSecureStore(),
     sharing: { shareTextFile: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     sqlite: createFakeSqlite(),
+    temporaryFiles: { deleteAll: jest.fn(async () => {}) },
     WebSocket: api.WebSocket,
   };
 }

@@ -85,6 +85,12 @@ describe('signOut', () => {
     expect(adapters.sqlite.listFileNames()).toEqual([]);
   });
 
+  test('deletes the copies of picked and shared files', async () => {
+    const { adapters, actions } = await signUp();
+    await actions.signOut();
+    expect(adapters.temporaryFiles.deleteAll).toHaveBeenCalledTimes(1);
+  });
+
   test('keeps a database that has a draft', async () => {
     const { adapters, actions, getDatabase } = await signUp();
     await getDatabase().runTransaction((transaction) => saveDraft(transaction, 'zone', {}));

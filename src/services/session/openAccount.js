@@ -51,6 +51,7 @@ export async function openAccount({ adapters, session, onExpire, getNowMs = () =
       if (shouldDeleteData) {
         await adapters.sqlite.deleteDatabase(fileName);
         await photoStore.deleteAllFiles();
+        await adapters.temporaryFiles.deleteAll();
       }
     },
   };
