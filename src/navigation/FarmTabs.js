@@ -6,6 +6,7 @@ import { PumpsTab } from './PumpsTab';
 import { ReportsTab } from './ReportsTab';
 import { SettingsTab } from './SettingsTab';
 import { STACK_OPTIONS } from './stackOptions';
+import { TabVisibilityProvider } from './TabVisibilityProvider';
 import { ZonesTab } from './ZonesTab';
 
 const Tabs = createBottomTabNavigator();
@@ -13,7 +14,11 @@ const Tabs = createBottomTabNavigator();
 export function FarmTabs() {
   const { t } = useTranslation();
   return (
-    <Tabs.Navigator screenOptions={STACK_OPTIONS} tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}>
+    <Tabs.Navigator
+      screenOptions={STACK_OPTIONS}
+      screenLayout={(layoutProps) => <TabVisibilityProvider {...layoutProps} />}
+      tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+    >
       <Tabs.Screen name="ZonesTab" component={ZonesTab} options={{ title: t('tabs.zones'), icon: 'map' }} />
       <Tabs.Screen name="LogTab" component={LogTab} options={{ title: t('tabs.log'), icon: 'format-list-bulleted' }} />
       <Tabs.Screen name="PumpsTab" component={PumpsTab} options={{ title: t('tabs.pumps'), icon: 'water-pump' }} />

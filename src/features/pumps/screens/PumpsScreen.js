@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,8 +21,7 @@ const sortByStatus = (pumps) =>
 export function PumpsScreen({ navigation }) {
   const { t } = useTranslation('pumps');
   const pumpsQuery = usePumps();
-  // A hidden tab stays mounted, and must not sum the season after every saved event.
-  const seasonQuery = useSeasonTotalsByPump({ enabled: useIsFocused() });
+  const seasonQuery = useSeasonTotalsByPump();
   return (
     <Page title={t('tabs.pumps')}>
       {pumpsQuery.data && seasonQuery.data ? (

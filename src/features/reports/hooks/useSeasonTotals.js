@@ -32,7 +32,7 @@ export function useSeasonTotalsByZone(options) {
 }
 
 /** Queries `{ range, totalsById }`. The Map has no entry for a pump without events this season. */
-export function useSeasonTotalsByPump(options) {
+export function useSeasonTotalsByPump() {
   const readTotals = async (database, range) => ({ totalsById: await sumEventsByPump(database, range) });
-  return useSeasonQuery(['byPump'], readTotals, options);
+  return useSeasonQuery(['byPump'], readTotals);
 }
