@@ -15,6 +15,21 @@ test('breaks a name that fits only on two lines', () => {
   expect(listLabelTexts(buildNamedZone('Old House Paddock', 100, 100, 90))).toEqual(['Old House\nPaddock']);
 });
 
+test('uses a smaller font for a name that would not fit', () => {
+  const [label] = layOutLabels([buildNamedZone('Homestead', 100, 100, 65)], PROJECTION, FONT_SIZE);
+  expect(label).toMatchObject({ text: 'Homestead', fontSize: 10 });
+});
+
+test('cuts a long name that fits in no font', () => {
+  const zone = buildNamedZone('Old House Paddock behind the machinery shed', 100, 100, 90);
+  expect(listLabelTexts(zone)).toEqual(['Old House\nPaddo…']);
+});
+
+test('breaks a name whose single line collides with an earlier label', () => {
+  const zones = [buildNamedZone('Inner', 225, 160, 80), buildNamedZone('Outer Block', 100, 100, 200)];
+  expect(listLabelTexts(...zones)).toEqual(['Inner', 'Outer\nBlock']);
+});
+
 test.each([
   ['narrow', [100, 100, 30, 300]],
   ['low', [100, 100, 300, 10]],

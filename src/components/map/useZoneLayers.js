@@ -12,7 +12,7 @@ const OUTLINES = {
 
 /** Returns the MapView `polygons` and `labels` of `zones`. Both keep their identity while their inputs do. */
 export function useZoneLayers({ zones, projection, getZoneFill, selectedZoneId, isDimmed = false }) {
-  const fontSize = useLayout().isTablet ? 14 : 12;
+  const maxFontSize = useLayout().isTablet ? 14 : 12;
 
   const polygons = useMemo(() => {
     const unselectedOutline = isDimmed ? OUTLINES.dimmed : OUTLINES.normal;
@@ -24,13 +24,13 @@ export function useZoneLayers({ zones, projection, getZoneFill, selectedZoneId, 
   }, [zones, getZoneFill, selectedZoneId, isDimmed]);
 
   const labels = useMemo(() => {
-    const layouts = projection ? layOutLabels(zones, projection, fontSize) : [];
-    return layouts.map(({ zone, coordinate, text }) => ({
+    const layouts = projection ? layOutLabels(zones, projection, maxFontSize) : [];
+    return layouts.map(({ zone, coordinate, text, fontSize }) => ({
       id: `${zone.id} ${fontSize} ${text}`,
       coordinate,
       content: <ZoneLabel text={text} fontSize={fontSize} isDimmed={isDimmed} />,
     }));
-  }, [zones, projection, fontSize, isDimmed]);
+  }, [zones, projection, maxFontSize, isDimmed]);
 
   return { polygons, labels };
 }
