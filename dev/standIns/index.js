@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { appState } from '../../src/adapters/appState';
 import { localization } from '../../src/adapters/localization';
-import { location } from '../../src/adapters/location';
 import { network } from '../../src/adapters/network';
 import { sqlite } from '../../src/adapters/sqlite';
 import { backButton } from './backButton';
 import { DateTimePicker } from './DateTimePicker';
 import { documentPicker } from './documentPicker';
+import { location } from './location';
 import { MapView } from './map/MapView';
 import { photos } from './photos';
 import { secureStore } from './secureStore';

@@ -14,6 +14,7 @@ export const PolygonOverlay = memo(function PolygonOverlay({ projection, ...poly
       fillRule="evenodd"
       stroke={polygon.strokeColor}
       strokeWidth={polygon.strokeWidth}
+      strokeLinecap="round"
       strokeLinejoin="round"
     />
   );
