@@ -13,9 +13,10 @@ import { PumpCard } from './PumpCard';
 export function PumpList({ pumps, season, selectedPumpId, addAction, onPumpPress }) {
   const { t } = useTranslation('pumps');
   const { formatDateRange } = useFormatters();
-  const { panelBottomInset } = useLayout();
+  const { isShort, panelBottomInset } = useLayout();
   const { data: runs = [] } = useActiveRuns();
   const firstArchivedPump = pumps.find((pump) => pump.status === 'archived');
+  const addButton = <ActionButton {...addAction} style={{ marginBottom: panelBottomInset }} />;
 
   const renderPump = ({ item: pump }) => (
     <View>
@@ -37,8 +38,9 @@ export function PumpList({ pumps, season, selectedPumpId, addAction, onPumpPress
         renderItem={renderPump}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<SectionHeading title={t('zones:season.title')} detail={formatDateRange(season.range)} />}
+        ListFooterComponent={isShort ? addButton : null}
       />
-      <ActionButton {...addAction} style={[styles.addButton, { marginBottom: panelBottomInset }]} />
+      {!isShort && <View style={styles.footer}>{addButton}</View>}
     </>
   );
 }
@@ -46,5 +48,5 @@ export function PumpList({ pumps, season, selectedPumpId, addAction, onPumpPress
 const styles = StyleSheet.create({
   content: { gap: SPACE.md, padding: SPACE.lg },
   archivedHeading: { marginVertical: SPACE.md },
-  addButton: { marginHorizontal: SPACE.lg, marginTop: SPACE.sm },
+  footer: { marginHorizontal: SPACE.lg, marginTop: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/common/ActionButton';
 import { Page } from '../../../components/common/Page';
 import { SearchField } from '../../../components/common/SearchField';
@@ -13,7 +13,7 @@ import { ZoneList } from './ZoneList';
 export function ZonePanel({ onChangeSearch, onNewZone, onOpenMenu, ...listProps }) {
   const { t } = useTranslation('zones');
   const farm = useFarm();
-  const { panelBottomInset } = useLayout();
+  const { isShort, panelBottomInset } = useLayout();
   const { zones, search } = listProps;
   const newZoneAction = { icon: 'vector-polygon', label: t('newZone'), onPress: onNewZone };
 
@@ -23,14 +23,17 @@ export function ZonePanel({ onChangeSearch, onNewZone, onOpenMenu, ...listProps 
         <NoZones message={t('empty.message')} action={newZoneAction} />
       ) : (
         <>
-          <SearchField
-            label={t('list.search', { count: zones.length })}
-            value={search}
-            onChangeText={onChangeSearch}
-            style={styles.search}
-          />
-          <ZoneList {...listProps} />
-          <ActionButton {...newZoneAction} style={[styles.newZone, { marginBottom: panelBottomInset }]} />
+          <View style={styles.searchRow}>
+            <SearchField
+              label={t('list.search', { count: zones.length })}
+              value={search}
+              onChangeText={onChangeSearch}
+              style={styles.search}
+            />
+            {isShort && <ActionButton {...newZoneAction} />}
+          </View>
+          <ZoneList bottomPadding={isShort ? panelBottomInset : 0} {...listProps} />
+          {!isShort && <ActionButton {...newZoneAction} style={[styles.newZone, { marginBottom: panelBottomInset }]} />}
         </>
       )}
     </Page>
@@ -38,6 +41,7 @@ export function ZonePanel({ onChangeSearch, onNewZone, onOpenMenu, ...listProps 
 }
 
 const styles = StyleSheet.create({
-  search: { margin: SPACE.lg, marginBottom: SPACE.sm },
+  searchRow: { flexDirection: 'row', gap: SPACE.sm, margin: SPACE.lg, marginBottom: SPACE.sm },
+  search: { flex: 1 },
   newZone: { marginHorizontal: SPACE.lg, marginTop: SPACE.sm },
 });
