@@ -46,7 +46,9 @@ export function FarmMap({ ref, zones, getZoneFill, selectedZoneId, onZonePress, 
   function handlePress(coordinate) {
     const zone = findZoneAt(coordinate, zones);
     if (zone) {
-      onZonePress?.(zone);
+      onZonePress(zone);
+    } else if (map.isZoomedOut) {
+      map.zoomInAt(coordinate);
     }
   }
 

@@ -37,6 +37,12 @@ describe('the first camera', () => {
   });
 });
 
+test('a tap on the wide view zooms in on that position', async () => {
+  await renderWithLocation('denied');
+  await fireEvent(await screen.findByTestId('map'), 'press', POSITION);
+  expect(getCamera()).toEqual({ center: POSITION, zoom: 7 });
+});
+
 describe('Go to coordinates', () => {
   async function submitCoordinates(text) {
     await renderApp();
@@ -58,7 +64,7 @@ describe('Go to coordinates', () => {
 
 describe('Centre on me', () => {
   test('is hidden once the permission is denied', async () => {
-    await renderWithLocation('undetermined', { requestPermission: async () => 'denied' });
+    await renderWithLocation('undetermined', { requestPermission: async () => 'denied' }, [buildZone()]);
     await pressButton('Centre on me');
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Centre on me' })).toBeNull());
   });

@@ -9,7 +9,9 @@ import { IconButton } from '../common/IconButton';
 import { createCoordinateTarget } from './cameraTargets';
 import { FindFarmCard } from './FindFarmCard';
 import { GoToCoordinatesSheet } from './GoToCoordinatesSheet';
-import { MapStatusNotice } from './MapStatusNotice';
+import { MapFailureNotice } from './MapFailureNotice';
+
+const CONTROLS_WIDTH = SPACE.lg + SIZE.touchTarget + SPACE.sm;
 
 /**
  * Draws the `map` from useMap with its buttons and status messages. `polygons`, `lines`, `labels` and `onPress` go to
@@ -31,6 +33,7 @@ export function MapCanvas({
   const { insets } = useLayout();
   const [isCoordinatesSheetVisible, setIsCoordinatesSheetVisible] = useState(false);
   const openCoordinatesSheet = () => setIsCoordinatesSheetVisible(true);
+  const isFindingFarm = !fitAction && map.isZoomedOut && map.status === 'loaded';
 
   return (
     <View style={styles.container}>
@@ -43,34 +46,38 @@ export function MapCanvas({
       />
       <Animated.View style={[styles.overlay, map.overlayStyle]}>{overlay}</Animated.View>
 
-      <View style={[styles.messages, { top: messagesTop, marginRight: insets.right }]}>
-        <MapStatusNotice status={map.status} isOnline={map.isOnline} onRetry={map.retryLoad} />
-        {!fitAction && map.isZoomedOut && map.status === 'loaded' && (
+      {isFindingFarm ? (
+        <View style={[styles.messages, { top: messagesTop, right: SPACE.lg + insets.right }]}>
           <FindFarmCard location={map.location} onLocate={map.centerOnUser} onEnterCoordinates={openCoordinatesSheet} />
-        )}
-        {messages}
-      </View>
-
-      <View style={[styles.controls, { top: controlsTop, marginRight: insets.right }]}>
-        {map.location.isAvailable && (
-          <IconButton
-            variant="floating"
-            icon={map.location.isLocating ? 'crosshairs' : 'crosshairs-gps'}
-            label={t('centerOnMe')}
-            aria-busy={map.location.isLocating}
-            onPress={map.centerOnUser}
-          />
-        )}
-        {fitAction && <IconButton variant="floating" icon="fit-to-screen-outline" {...fitAction} />}
-        {hasCoordinatesButton && (
-          <IconButton
-            variant="floating"
-            icon="map-marker-outline"
-            label={t('coordinates.title')}
-            onPress={openCoordinatesSheet}
-          />
-        )}
-      </View>
+        </View>
+      ) : (
+        <>
+          <View style={[styles.messages, { top: messagesTop, right: CONTROLS_WIDTH + insets.right }]}>
+            {map.status === 'failed' && <MapFailureNotice isOnline={map.isOnline} onRetry={map.retryLoad} />}
+            {messages}
+          </View>
+          <View style={[styles.controls, { top: controlsTop, right: SPACE.lg + insets.right }]}>
+            {map.location.isAvailable && (
+              <IconButton
+                variant="floating"
+                icon={map.location.isLocating ? 'crosshairs' : 'crosshairs-gps'}
+                label={t('centerOnMe')}
+                aria-busy={map.location.isLocating}
+                onPress={map.centerOnUser}
+              />
+            )}
+            {fitAction && <IconButton variant="floating" icon="fit-to-screen-outline" {...fitAction} />}
+            {hasCoordinatesButton && (
+              <IconButton
+                variant="floating"
+                icon="map-marker-outline"
+                label={t('coordinates.title')}
+                onPress={openCoordinatesSheet}
+              />
+            )}
+          </View>
+        </>
+      )}
 
       <GoToCoordinatesSheet
         isVisible={isCoordinatesSheetVisible}
@@ -84,13 +91,6 @@ export function MapCanvas({
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: PALETTE.mapBackground },
   overlay: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'box-none' },
-  messages: {
-    position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg + SIZE.touchTarget + SPACE.sm,
-    alignItems: 'center',
-    gap: SPACE.sm,
-    pointerEvents: 'box-none',
-  },
-  controls: { position: 'absolute', right: SPACE.lg, gap: SPACE.md, pointerEvents: 'box-none' },
+  messages: { position: 'absolute', left: SPACE.lg, alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', gap: SPACE.md, pointerEvents: 'box-none' },
 });

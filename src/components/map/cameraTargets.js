@@ -8,7 +8,9 @@ export const MIN_FIELD_ZOOM = 12;
 
 const FARM_ZOOM = 16;
 const MAX_FIT_ZOOM = 18;
-const FIT_ZOOM_MARGIN = 0.25;
+const FARM_ZOOM_MARGIN = 0.25;
+// Shows the neighbors of a single shape, and keeps its handles clear of the map's buttons.
+const SINGLE_SHAPE_ZOOM_MARGIN = 0.8;
 const WIDE_VIEW_LATITUDE = 5;
 const MINUTES_PER_DEGREE_OF_LONGITUDE = 4;
 
@@ -16,7 +18,8 @@ export function createCoordinateTarget({ lat, lng }, zoom = FARM_ZOOM) {
   return () => ({ center: { lat, lng }, zoom });
 }
 
-export function createShapesTarget(shapes, zoomMargin = FIT_ZOOM_MARGIN) {
+export function createShapesTarget(shapes) {
+  const zoomMargin = shapes.length === 1 ? SINGLE_SHAPE_ZOOM_MARGIN : FARM_ZOOM_MARGIN;
   return (frame) => {
     const { center, zoom } = fitCamera(getBounds(shapes.flatMap((shape) => shape.boundary)), frame);
     return { center, zoom: clampZoom(Math.min(zoom - zoomMargin, MAX_FIT_ZOOM)) };

@@ -4,6 +4,8 @@ import { useDeviceLocation } from './useDeviceLocation';
 import { useMapCamera } from './useMapCamera';
 import { useMapLoadStatus } from './useMapLoadStatus';
 
+const TAP_ZOOM_STEP = 4;
+
 /**
  * Holds the state of one MapCanvas: its camera, its load status and the device's location.
  * Without an `initialTarget` the map starts with a wide view, and moves to the user if location is already allowed.
@@ -32,5 +34,7 @@ export function useMap({ initialTarget, padding }) {
   }, [hasInitialTarget, location.permission]);
 
   const centerOnUser = async () => showPosition(await location.requestPosition());
-  return { ...mapCamera, ...loadStatus, location, isZoomedOut, centerOnUser };
+  const zoomInAt = (coordinate) =>
+    mapCamera.showTarget(createCoordinateTarget(coordinate, mapCamera.camera.zoom + TAP_ZOOM_STEP));
+  return { ...mapCamera, ...loadStatus, location, isZoomedOut, centerOnUser, zoomInAt };
 }

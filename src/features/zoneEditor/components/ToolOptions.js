@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Chip, ChipRow } from '../../../components/common/Chip';
+import { IconButton } from '../../../components/common/IconButton';
+import { SPACE } from '../../../constants/metrics';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useLayout } from '../../../hooks/useLayout';
 import { isPartCircle } from '../pivotGeometry';
 import { canCloseLastHole } from '../shapeEdits';
 import { pivotChanged, toolSelected } from '../slice/boundaryEditorSlice';
@@ -39,6 +42,18 @@ function PivotOptions({ pivot }) {
   );
 }
 
+function PositionButton({ isLocating, onPress }) {
+  const { t } = useTranslation('zoneEditor');
+  const { isShort } = useLayout();
+  const label = t(isLocating ? 'map:location.pending' : 'position.add');
+  const buttonProps = { icon: 'map-marker-plus-outline', label, disabled: isLocating, onPress };
+  return isShort ? (
+    <IconButton variant="floating" style={styles.endAligned} {...buttonProps} />
+  ) : (
+    <Chip isRaised {...buttonProps} />
+  );
+}
+
 /** The actions of the selected tool, above the toolbar. */
 export function ToolOptions({ location, onAddPositionVertex }) {
   const { t } = useTranslation('zoneEditor');
@@ -53,18 +68,13 @@ export function ToolOptions({ location, onAddPositionVertex }) {
         <Chip isRaised icon="plus" label={t('addHole')} onPress={() => dispatch(toolSelected('hole'))} />
       )}
       {tool !== 'pivot' && location.isAvailable && (
-        <Chip
-          isRaised
-          icon="map-marker-plus-outline"
-          label={location.isLocating ? t('map:location.pending') : t('position.add')}
-          disabled={location.isLocating}
-          onPress={onAddPositionVertex}
-        />
+        <PositionButton isLocating={location.isLocating} onPress={onAddPositionVertex} />
       )}
     </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', pointerEvents: 'box-none' },
+  row: { width: '100%', justifyContent: 'center', pointerEvents: 'box-none' },
+  endAligned: { marginLeft: 'auto', marginRight: SPACE.sm },
 });

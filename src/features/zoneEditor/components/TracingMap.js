@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { createCoordinateTarget, createShapesTarget } from '../../../components/map/cameraTargets';
+import { createShapesTarget } from '../../../components/map/cameraTargets';
 import { MapCanvas } from '../../../components/map/MapCanvas';
 import { useMap } from '../../../components/map/useMap';
 import { useZoneLayers } from '../../../components/map/useZoneLayers';
@@ -29,11 +29,10 @@ import { TracingMessages } from './TracingMessages';
 import { TracingToolbar } from './TracingToolbar';
 import { VertexHandles } from './VertexHandles';
 
-const TAP_ZOOM_STEP = 4;
 const INITIAL_PIVOT_RADIUS_DP = 80;
 const TOOLS_HEIGHT = SIZE.tabBar + SPACE.sm + SIZE.touchTarget;
-// Keeps the handles of a fitted shape clear of the map's buttons.
-const SHAPE_ZOOM_MARGIN = 0.8;
+// A wider camera is the default view of a user whose position has not arrived yet.
+const MIN_INHERITED_ZOOM = 4;
 
 /** The editor's map, handles and tools. `camera` is where an empty shape starts. */
 export const TracingMap = memo(function TracingMap({ otherZones, camera }) {
@@ -48,15 +47,16 @@ export const TracingMap = memo(function TracingMap({ otherZones, camera }) {
 
   const controlsTop = (isTablet ? insets.top : 0) + SPACE.lg;
   const toolsBottom = isTablet ? safeBottom : SPACE.md;
-  const shapeTarget = shape.boundary.length > 0 ? createShapesTarget([shape], SHAPE_ZOOM_MARGIN) : null;
+  const shapeTarget = shape.boundary.length > 0 ? createShapesTarget([shape]) : null;
   const farmTarget = otherZones.length > 0 ? createShapesTarget(otherZones) : null;
   const fitTarget = shapeTarget ?? farmTarget;
   const map = useMap({
-    initialTarget: shapeTarget ?? (camera ? () => camera : farmTarget),
+    initialTarget: shapeTarget ?? (camera?.zoom >= MIN_INHERITED_ZOOM ? () => camera : farmTarget),
     padding: { top: controlsTop + SIZE.touchTarget, bottom: toolsBottom + TOOLS_HEIGHT },
   });
   const { projection } = map;
   const canDraw = map.status === 'loaded' && projection !== null;
+  const areToolsEnabled = canDraw && (shapeTarget !== null || !map.isZoomedOut);
 
   const zoneLayers = useZoneLayers({ zones: otherZones, projection, isDimmed: true });
   const placement = useVertexPlacement(otherZones);
@@ -72,7 +72,7 @@ export const TracingMap = memo(function TracingMap({ otherZones, camera }) {
       return;
     }
     if (map.isZoomedOut) {
-      map.showTarget(createCoordinateTarget(coordinate, projection.zoom + TAP_ZOOM_STEP));
+      map.zoomInAt(coordinate);
     } else if (tool === 'pivot') {
       const radiusM = shape.pivot?.radiusM ?? constrainRadius(INITIAL_PIVOT_RADIUS_DP * projection.metersPerDp);
       dispatch(pivotChanged({ center: coordinate, radiusM }));
@@ -88,8 +88,7 @@ export const TracingMap = memo(function TracingMap({ otherZones, camera }) {
       <DragCursor projection={projection} placement={placement} />
     </>
   );
-  const isFindingFarm = canDraw && map.isZoomedOut && !fitTarget;
-  const messages = !isFindingFarm && (
+  const messages = (
     <TracingMessages
       map={map}
       otherZones={otherZones}
@@ -111,12 +110,12 @@ export const TracingMap = memo(function TracingMap({ otherZones, camera }) {
         messages={messages}
         controlsTop={controlsTop}
         fitAction={fitTarget && { label: fitLabel, onPress: () => map.showTarget(fitTarget) }}
-        hasCoordinatesButton
+        hasCoordinatesButton={!shapeTarget}
         onPress={handleMapPress}
       />
       <View style={[styles.tools, { bottom: toolsBottom, marginRight: insets.right }]}>
-        {canDraw && <ToolOptions location={map.location} onAddPositionVertex={addPositionVertex} />}
-        <TracingToolbar isEnabled={canDraw} />
+        {areToolsEnabled && <ToolOptions location={map.location} onAddPositionVertex={addPositionVertex} />}
+        <TracingToolbar isEnabled={areToolsEnabled} />
       </View>
     </View>
   );

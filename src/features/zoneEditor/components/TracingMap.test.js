@@ -111,6 +111,15 @@ describe('vertex gestures', () => {
   });
 });
 
+test('the editor of a first zone moves to a position that arrives after it has opened', async () => {
+  const { promise, resolve } = Promise.withResolvers();
+  await renderApp({ adapters: { location: { getPermission: async () => 'granted', getPosition: () => promise } } });
+  await pressButton('New zone');
+  await screen.findByRole('radio', { name: 'Trace' });
+  await act(() => resolve({ ...CAMERA.center, accuracyM: 5 }));
+  expect(getMap().props.initialCamera).toEqual(CAMERA);
+});
+
 describe('map taps', () => {
   test('four taps inside another zone give four vertices and the overlap warning', async () => {
     await traceSquare({ records: { zone: [buildZone({ boundary: buildScreenRectangle(200, 200, 400) })] } });
@@ -159,6 +168,12 @@ describe('Add a corner where I stand', () => {
   test('appends the position', async () => {
     await addPositionVertex({ lat: -19.6, lng: 147.395, accuracyM: 4 });
     expect(getEditedPolygon().boundary).toEqual([...SQUARE, { lat: -19.6, lng: 147.395 }]);
+  });
+
+  test('adds the same position once', async () => {
+    await addPositionVertex({ lat: -19.6, lng: 147.395, accuracyM: 4 });
+    await pressButton('Add a corner where I stand');
+    expect(getEditedPolygon().boundary).toHaveLength(5);
   });
 
   test.each([

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { getRings, isSameVertex } from '../../../domain/geometry/ring';
 import { buildSnapIndex, findSnapTarget } from '../../../domain/geometry/snapping';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useToast } from '../../../hooks/useToast';
@@ -41,10 +42,14 @@ export function useVertexPlacement(otherZones) {
     /** Adds a vertex to the ring that the current tool traces. Returns its coordinate after snapping. */
     function addVertex(coordinate, toleranceM) {
       const state = store.getState();
+      const shape = selectLiveShape(state);
       const getNextAddress = selectTool(state) === 'hole' ? getNextHoleAddress : getNextBoundaryAddress;
-      const address = getNextAddress(selectLiveShape(state), coordinate);
+      const address = getNextAddress(shape, coordinate);
       const vertex = snapCoordinate(address, coordinate, toleranceM);
-      insertVertex(address, vertex);
+      // A second press of the position button, or a second snap to one corner, gives the same vertex again.
+      if (!getRings(shape)[address.ringIndex]?.some((other) => isSameVertex(other, vertex))) {
+        insertVertex(address, vertex);
+      }
       return vertex;
     }
 
