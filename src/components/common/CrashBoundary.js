@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportError } from '../../services/crashReporting/reportError';
@@ -6,13 +7,16 @@ import { EmptyState } from './EmptyState';
 function CrashMessage({ onRetry }) {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="error"
-      title={t('crash.title')}
-      message={t('crash.message')}
-      action={{ label: t('actions.retry'), onPress: onRetry }}
-    />
+    <>
+      <StatusBar style="dark" />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('actions.retry'), onPress: onRetry }}
+      />
+    </>
   );
 }
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { SIZE } from '../../constants/metrics';
+import { SidePanel } from './SidePanel';
 
 /** The tablet layout: a fixed-width `panel`, with `children` filling the rest. */
 export function SplitView({ panel, children }) {
   return (
     <View style={styles.row}>
-      <View style={styles.panel}>{panel}</View>
+      <SidePanel>{panel}</SidePanel>
       <View style={styles.content}>{children}</View>
     </View>
   );
@@ -13,6 +13,5 @@ export function SplitView({ panel, children }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  panel: { width: SIZE.sidePanel },
   content: { flex: 1 },
 });

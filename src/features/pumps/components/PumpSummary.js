@@ -44,6 +44,6 @@ function Property({ label, value, isWide = false }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  property: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACE.sm },
+  property: { width: '50%', paddingRight: SPACE.sm },
   wideProperty: { width: '100%' },
 });

@@ -30,6 +30,7 @@ export function FigureCardList({ table, onPressRow, children }) {
           {table && <FigureCard isTotal row={table.total} {...cardProps} />}
         </>
       }
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={{ padding: SPACE.lg, paddingBottom: bottomInset }}
     />

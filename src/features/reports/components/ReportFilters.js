@@ -45,6 +45,7 @@ export function ReportFilters() {
       {rangeChip}
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
         contentContainerStyle={styles.scrollerContent}

@@ -16,10 +16,10 @@ const ICONS_BY_FIGURE = {
   landWatered: { name: 'vector-union', tone: 'green' },
 };
 
-function SummaryFigure({ figure: { id, label, text, unit, change, note }, variant }) {
+function SummaryFigure({ figure: { id, label, text, unit, change, note }, variant, style }) {
   const { t } = useTranslation('reports');
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, style]}>
       <AppText variant={variant}>
         {text}
         {Boolean(unit) && <AppText variant="detail" color="textMuted">{` ${unit}`}</AppText>}
@@ -54,7 +54,7 @@ export function ReportSummary({ report }) {
       {!isTablet && report && (
         <Surface style={[styles.row, styles.phoneCard]}>
           {figures.map((figure) => (
-            <SummaryFigure key={figure.id} figure={figure} variant="title" />
+            <SummaryFigure key={figure.id} figure={figure} variant="title" style={styles.phoneFigure} />
           ))}
         </Surface>
       )}
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   phoneCard: { width: '100%', paddingVertical: SPACE.md, columnGap: SPACE.sm },
-  figure: { flexGrow: 1, flexShrink: 1 },
+  // In Yoga, a child with flexGrow would widen its tile to the whole row.
+  figure: { flexShrink: 1 },
+  phoneFigure: { flexGrow: 1 },
   allocation: { flexGrow: 1, flexBasis: 260 },
 });

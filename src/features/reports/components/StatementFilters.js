@@ -31,7 +31,7 @@ export function StatementFilters({ subjects, subject, rangeSelection, unit, onCh
         selectedValue={unit}
         getLabel={(value) => t(`statement.units.${value}`)}
         onSelect={(value) => onChange({ unit: value })}
-        chipStyle={styles.unitChip}
+        chipStyle={!isTablet && styles.phoneChip}
       />
       <SelectSheet
         isVisible={isOpen}
@@ -48,5 +48,5 @@ export function StatementFilters({ subjects, subject, rangeSelection, unit, onCh
 const styles = StyleSheet.create({
   row: { flex: 1 },
   column: { flexDirection: 'column', flexWrap: 'nowrap' },
-  unitChip: { flexGrow: 1 },
+  phoneChip: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { FarmMap } from '../../../components/map/FarmMap';
 import { ELEVATION, SIZE, SPACE } from '../../../constants/metrics';
+import { PALETTE } from '../../../constants/palette';
 import { useLayout } from '../../../hooks/useLayout';
 import { SyncPill } from '../../sync/components/SyncPill';
 import { DepthLegend } from './DepthLegend';
@@ -20,6 +21,7 @@ export function ZoneMap({ depthMap, hasLegend, coveredHeight, onToggleDepth, ...
   return (
     <View style={styles.container}>
       <FarmMap padding={padding} {...mapProps} />
+      <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <View style={[styles.toolbar, { top: toolbarTop, marginRight: insets.right }]}>
         <View style={styles.syncStatus}>
           <SyncPill />
@@ -50,6 +52,8 @@ export function ZoneMap({ depthMap, hasLegend, coveredHeight, onToggleDepth, ...
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // The status bar's white text would be unreadable on a map without imagery.
+  statusBarScrim: { position: 'absolute', width: '100%', backgroundColor: PALETTE.scrim, pointerEvents: 'none' },
   toolbar: {
     position: 'absolute',
     left: SPACE.lg,

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../../components/common/QueryFallback';
+import { SidePanel } from '../../../components/common/SidePanel';
 import { GoToCoordinatesSheet } from '../../../components/map/GoToCoordinatesSheet';
-import { SIZE } from '../../../constants/metrics';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useLayout } from '../../../hooks/useLayout';
 import { ZoneDetail } from '../components/ZoneDetail';
@@ -59,13 +59,13 @@ function ZonesOverview({ zones }) {
   return (
     <View style={styles.screen}>
       {isTablet && (
-        <View style={styles.panel}>
+        <SidePanel>
           {selectedZone ? (
             <ZoneDetail key={selectedZone.id} zone={selectedZone} onBack={closeZone} />
           ) : (
             <ZonePanel {...listProps} />
           )}
-        </View>
+        </SidePanel>
       )}
       <ZoneMap
         ref={mapRef}
@@ -90,5 +90,4 @@ function ZonesOverview({ zones }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
-  panel: { width: SIZE.sidePanel },
 });
