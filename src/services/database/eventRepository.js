@@ -4,11 +4,6 @@ import { deleteRecord, parseRow, saveRecord } from './records';
 
 const TABLE = 'irrigationEvent';
 
-function buildLastEventSql(zoneIdExpression) {
-  return `SELECT rowid FROM irrigation_event WHERE zone_id = ${zoneIdExpression} AND deleted = 0
-          ORDER BY end_at DESC, rowid DESC LIMIT 1`;
-}
-
 export function saveEvent(transaction, event) {
   return saveRecord(transaction, TABLE, event);
 }
@@ -19,19 +14,20 @@ export function deleteEvent(transaction, eventId) {
 
 /** Returns the zone's event that ended last, or `null`. */
 export async function getLastEvent(reader, zoneId) {
-  const row = await reader.getFirst(`SELECT * FROM irrigation_event WHERE rowid = (${buildLastEventSql('?')})`, [
-    zoneId,
-  ]);
+  const row = await reader.getFirst(
+    'SELECT * FROM irrigation_event WHERE zone_id = ? AND deleted = 0 ORDER BY end_at DESC, rowid DESC LIMIT 1',
+    [zoneId],
+  );
   return row && parseRow(TABLE, row);
 }
 
-/** Returns a Map from zone id to the event that ended last, with one index lookup for each zone. */
-export async function getLastEventsByZoneId(reader) {
+/** Returns a Map from zone id to the latest `end` of its events, or to `null`, with one index lookup for each zone. */
+export async function getLastEventEndsByZoneId(reader) {
   const rows = await reader.getAll(
-    `SELECT event.* FROM zone CROSS JOIN irrigation_event AS event
-     WHERE zone.deleted = 0 AND event.rowid = (${buildLastEventSql('zone.id')})`,
+    `SELECT id, (SELECT max(end_at) FROM irrigation_event WHERE zone_id = zone.id AND deleted = 0) AS lastEnd
+     FROM zone WHERE deleted = 0`,
   );
-  return new Map(rows.map((row) => [row.zone_id, parseRow(TABLE, row)]));
+  return new Map(rows.map(({ id, lastEnd }) => [id, lastEnd]));
 }
 
 /** Returns `{ reading, readAt, isOutdated }` or `null`. A reading is outdated when the pump has a later event. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { countCalendarDays } from '../../../domain/calendarDays';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
-import { useLastEvents } from '../../events/hooks/useLastEvents';
+import { useLastEventEnds } from '../../events/hooks/useLastEventEnds';
 
 const MAX_COUNTED_DAYS = 60;
 
@@ -10,16 +10,16 @@ const MAX_COUNTED_DAYS = 60;
 export function useZoneCaptions(depthMap) {
   const { t } = useTranslation('zones');
   const { timeZone, formatDate, formatDepth } = useFormatters();
-  const { data: lastEventsByZoneId } = useLastEvents();
+  const { data: lastEndsByZoneId } = useLastEventEnds();
   const now = useNow();
 
-  function describeLastEvent(event) {
-    if (!event) {
+  function describeLastEvent(end) {
+    if (!end) {
       return t('list.neverWatered');
     }
-    const dayCount = countCalendarDays(event.end, now, timeZone);
+    const dayCount = countCalendarDays(end, now, timeZone);
     if (dayCount > MAX_COUNTED_DAYS) {
-      return t('list.wateredOn', { date: formatDate(event.end) });
+      return t('list.wateredOn', { date: formatDate(end) });
     }
     if (dayCount > 1) {
       return t('list.wateredDaysAgo', { dayCount });
@@ -31,6 +31,6 @@ export function useZoneCaptions(depthMap) {
     if (depthMap) {
       return t('list.seasonDepth', { depth: formatDepth(depthMap.depthsByZoneId.get(zone.id)) });
     }
-    return lastEventsByZoneId ? describeLastEvent(lastEventsByZoneId.get(zone.id)) : '';
+    return lastEndsByZoneId ? describeLastEvent(lastEndsByZoneId.get(zone.id)) : '';
   };
 }
