@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTE.waterTint,
   },
   tabletPanel: { width: TABLET_WIDTH },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '25%' },
+  figure: { flexGrow: 1, flexShrink: 1 },
 });
