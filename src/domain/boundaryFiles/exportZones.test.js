@@ -18,7 +18,7 @@ describe.each([
     const candidates = await buildCandidates(parcels, []);
     const selectedIds = new Set(candidates.map((candidate) => candidate.id));
     const choices = { selectedIds, editedNames: {}, nameAttribute: 'name', cropAttribute: 'crop' };
-    return buildImportRows({ candidates, zones: [], choices }).map(buildZoneFromRow);
+    return buildImportRows({ candidates, zones: [], choices, getDefaultName: String }).map(buildZoneFromRow);
   }
 
   test.each([

@@ -4,12 +4,23 @@ import { suggestNames } from './suggestNames';
 
 const isActive = (zone) => zone.status === 'active';
 
+/** Counts the default names from 1 that are in `takenKeys`, so that a second import continues the numbering. */
+function countTakenDefaultNames(takenKeys, getDefaultName) {
+  let count = 0;
+  while (takenKeys.has(getNameKey(getDefaultName(count + 1)))) {
+    count += 1;
+  }
+  return count;
+}
+
 /**
  * Applies the user's choices to the candidates. Each row has `name`, `crop`, `isSelected` and `suggestionReason`
  * besides its candidate's fields. Only selected, active rows need a unique name, so unticking one frees its name.
  */
 export function buildImportRows({ candidates, zones, choices, getDefaultName }) {
   const { selectedIds, editedNames, nameAttribute, cropAttribute } = choices;
+  const zoneNameKeys = new Set(zones.filter(isActive).map((zone) => getNameKey(zone.name)));
+  const numberOffset = countTakenDefaultNames(zoneNameKeys, getDefaultName);
 
   function buildNameRequest({ id, name, properties }) {
     if (editedNames[id]) {
@@ -17,12 +28,14 @@ export function buildImportRows({ candidates, zones, choices, getDefaultName }) 
     }
     // The layers of one archive can hold their names in different attributes.
     const nameInFile = nameAttribute !== null && (getAttributeText(properties, nameAttribute) || name);
-    return nameInFile ? { id, name: nameInFile, source: 'file' } : { id, name: getDefaultName(id), source: 'default' };
+    return nameInFile
+      ? { id, name: nameInFile, source: 'file' }
+      : { id, name: getDefaultName(numberOffset + id), source: 'default' };
   }
 
   const uniqueNames = suggestNames(
     candidates.filter((candidate) => selectedIds.has(candidate.id) && isActive(candidate)).map(buildNameRequest),
-    zones.filter(isActive).map((zone) => getNameKey(zone.name)),
+    zoneNameKeys,
   );
   return candidates.map((candidate) => ({
     ...candidate,

@@ -23,6 +23,11 @@ test.each([
   expect(buildRows(['North', nameInFile])).toMatchObject([{ suggestionReason: null }, { name, suggestionReason }]);
 });
 
+test('default names continue the numbering of an earlier import', () => {
+  const zones = ['Parcel 1', 'Parcel 2'].map((name) => buildZone({ name }));
+  expect(buildNames([null, null], { zones })).toEqual(['Parcel 3', 'Parcel 4']);
+});
+
 test('the name of an active zone gets a suffix', () => {
   expect(buildNames(['north block'], { zones: [buildZone()] })).toEqual(['north block (2)']);
 });
