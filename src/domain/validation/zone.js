@@ -3,8 +3,6 @@ import { collectErrors } from './collectErrors';
 import { validateShape } from './shape';
 import { validateNotes, validateOptionalName, validateRequiredName } from './text';
 
-export { validateShape };
-
 function validateFieldLabels(fieldLabels = []) {
   if (fieldLabels.length > MAX_FIELD_LABEL_COUNT) {
     return { code: 'tooManyFieldLabels', maxCount: MAX_FIELD_LABEL_COUNT };

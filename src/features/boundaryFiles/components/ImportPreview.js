@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../../components/common/Page';
+import { RenameSheet } from '../../../components/common/RenameSheet';
 import { SplitView } from '../../../components/common/SplitView';
 import { FarmMap } from '../../../components/map/FarmMap';
 import { SPACE } from '../../../constants/metrics';
@@ -15,7 +16,6 @@ import { useZoneImport } from '../hooks/useZoneImport';
 import { ChecklistHeader } from './ChecklistHeader';
 import { ImportFooter } from './ImportFooter';
 import { ParcelRow } from './ParcelRow';
-import { RenameParcelSheet } from './RenameParcelSheet';
 
 const getRowFill = (row) => (row.isSelected ? PALETTE.editedFill : PALETTE.scrim);
 
@@ -97,7 +97,11 @@ export function ImportPreview({ file, zones, onClose }) {
     <>
       {isTablet ? <SplitView panel={page}>{map}</SplitView> : page}
       {renamedRow && (
-        <RenameParcelSheet
+        <RenameSheet
+          namespace="boundaryFiles"
+          title={t('rename.title')}
+          label={t('rename.label')}
+          confirmLabel={t('actions.done')}
           initialName={renamedRow.name}
           takenNameKeys={listTakenNameKeys(renamedRow, rows, zones)}
           onSubmit={(name) => checklist.renameRow(renamedRow.id, name)}
