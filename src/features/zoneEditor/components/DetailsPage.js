@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { ActionButton } from '../../../components/common/ActionButton';
 import { FormPage } from '../../../components/common/FormPage';
 import { FormTextField } from '../../../components/common/FormTextField';
+import { useLayout } from '../../../hooks/useLayout';
 import { CropField } from '../../zones/components/CropField';
 import { selectIsShapeValid } from '../slice/selectors';
 import { AreaSummary } from './AreaSummary';
@@ -13,6 +14,7 @@ import { ShapeNotice } from './ShapeNotice';
 /** The zone's form: the side panel on a tablet, and the second step on a phone. */
 export function DetailsPage({ form, isSaving, otherZones, shouldFocusName = false, ...headerProps }) {
   const { t } = useTranslation('zoneEditor');
+  const { isTablet } = useLayout();
   const isShapeValid = useSelector(selectIsShapeValid);
   const nameInput = useRef(null);
 
@@ -25,7 +27,7 @@ export function DetailsPage({ form, isSaving, otherZones, shouldFocusName = fals
 
   const footer = (
     <>
-      <ShapeNotice otherZones={otherZones} />
+      {isTablet && <ShapeNotice otherZones={otherZones} />}
       <ActionButton label={t('save')} isDisabled={!isShapeValid} isBusy={isSaving} onPress={submitForm} />
     </>
   );
@@ -47,6 +49,7 @@ export function DetailsPage({ form, isSaving, otherZones, shouldFocusName = fals
       <CropField form={form} />
       <FieldLabelsField form={form} />
       <FormTextField form={form} name="notes" label={t('notes')} isOptional isValidatedWhileTyping multiline />
+      {!isTablet && <ShapeNotice otherZones={otherZones} />}
     </FormPage>
   );
 }

@@ -25,7 +25,7 @@ function getInstructionKey({ map, tool, pivot, hasHiddenVertices }) {
 export function TracingMessages({ map, otherZones, hasHiddenVertices, lastFix, placement }) {
   const { t } = useTranslation('zoneEditor');
   const { formatNumber } = useFormatters();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const tool = useSelector(selectTool);
   const { pivot } = useSelector(selectLiveShape);
   const vertex = useSelector(selectLiveSelectedVertex);
@@ -48,7 +48,7 @@ export function TracingMessages({ map, otherZones, hasHiddenVertices, lastFix, p
     return hint;
   }
 
-  const isReplacedByNotice = !vertexHint && instructionKey === 'trace';
+  const isReplacedByNotice = !vertexHint && (isShort || instructionKey === 'trace');
   return (
     <>
       {!isReplacedByNotice && hint}
