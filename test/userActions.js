@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 /** Presses the control once it is on screen and enabled. */
 export async function pressControl(role, name) {
@@ -18,4 +18,13 @@ export async function enterText(label, text) {
 export async function pickDateTime(label, localIso) {
   await pressButton(new RegExp(`^${label}: `));
   await enterText('Date picker', localIso);
+}
+
+/** Presses a button twice with no render between the presses. */
+export async function doubleTapButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
 }

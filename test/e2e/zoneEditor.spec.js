@@ -1,6 +1,6 @@
 import { buildZone } from '../builders';
 import { listRectanglePoints } from '../mapFixtures';
-import { createAccount, expect, PHONE, test } from './support/fixtures';
+import { createAccount, expect, PHONE, signIn, test } from './support/fixtures';
 import { createZoneEditorPage } from './support/zoneEditorPage';
 
 // 200 dp at zoom 16 and latitude -19.6.
@@ -45,6 +45,31 @@ test('acceptance 3: a bow-tie disables Save with the reason', async ({ openDevic
 
   await expect(page.getByText('Boundary crosses itself')).toBeVisible();
   await expect(editor.getButton('Save zone')).toBeDisabled();
+});
+
+test("a new user's first four touches trace a zone", async ({ openDevice }) => {
+  const { page } = await openDevice({ account: await createAccount(), viewport: PHONE, hasTouch: true });
+  const editor = createZoneEditorPage(page);
+  await editor.openNewZone();
+
+  for (const [x, y] of SQUARE) {
+    await editor.map.tap({ position: { x, y } });
+  }
+
+  await expect(page.getByText(/^4 corners/)).toBeVisible();
+});
+
+test('without location, three taps zoom in far enough to trace', async ({ openDevice }) => {
+  const { page, context } = await openDevice();
+  await context.grantPermissions([]);
+  await signIn(page, await createAccount());
+  const editor = createZoneEditorPage(page);
+  await editor.getButton('New zone').click();
+  await expect(page.getByRole('radio', { name: 'Trace' })).toBeDisabled();
+
+  await editor.tapPoints(SQUARE.slice(0, 3));
+
+  await expect(page.getByRole('radio', { name: 'Trace' })).toBeEnabled();
 });
 
 for (const isHeldFirst of [false, true]) {

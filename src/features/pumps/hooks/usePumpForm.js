@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { applyEdits } from '../../../domain/applyEdits';
 import { getNameKey } from '../../../domain/names';
 import { collectErrors } from '../../../domain/validation/collectErrors';
 import { validatePump } from '../../../domain/validation/pump';
@@ -42,7 +43,8 @@ export function usePumpForm({ pumpId, presetZoneId, pumps, assignedZoneIds }) {
   }
 
   async function writePump(transaction, values) {
-    const pump = await savePump(transaction, { id, status, ...parsePumpValues(values, initialPump, format) });
+    const record = applyEdits(storedPump, parsePumpValues(values, initialPump, format), initialPump);
+    const pump = await savePump(transaction, { ...record, id, status });
     await saveAssignments(transaction, listChangedAssignments(id, initialZoneIds, values.zoneIds));
     return pump;
   }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildActiveRun, buildPump, buildWaterSource, buildZone, buildZonePump } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../../test/userActions';
@@ -16,10 +16,11 @@ async function fillNewPump(records) {
 }
 
 async function openStoredPump(records) {
-  await renderApp({ records: { pump: [pump], ...records } });
+  const app = await renderApp({ records: { pump: [pump], ...records } });
   await openTab('Pumps');
   await pressButton(/^Pump A/);
   await pressButton('Edit pump');
+  return app;
 }
 
 async function toggleZoneOption(name) {
@@ -112,4 +113,16 @@ test('deleting an unused pump returns to the pump list', async () => {
   await pressButton('Delete pump');
   await pressButton('Delete');
   expect(await screen.findByText('No pumps yet')).toBeOnTheScreen();
+});
+
+test('a rename keeps a flow rate that was pulled while the editor was open', async () => {
+  const { api } = await openStoredPump();
+  const reratedPump = { ...pump, flowRateM3h: 80, updatedAt: '2026-01-19T00:00:00.000Z' };
+  await act(() => api.putRecords({ pump: [reratedPump], zone: [zone] }));
+  await screen.findByRole('button', { name: /^Zones: / });
+
+  await enterText('Pump name', 'Bore Pump');
+  await pressButton('Save pump');
+
+  await waitFor(() => expect(api.getRecords('pump')).toMatchObject([{ name: 'Bore Pump', flowRateM3h: 80 }]));
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDatabase } from '../../../hooks/useDatabase';
-import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useSingleSave } from '../../../hooks/useSingleSave';
 import { useToast } from '../../../hooks/useToast';
 import { isConflictError } from '../../../services/database/ConflictError';
 import { deleteZoneDraft } from '../../../services/database/zoneDraftRepository';
@@ -19,7 +19,7 @@ export function useSaveZone({ zoneId, storedZone, onSaved }) {
   const { formatArea } = useFormatters();
   const { showSuccess } = useToast();
 
-  const mutation = useDatabaseMutation(
+  const { save, isSaving } = useSingleSave(
     async (transaction, { record, changeKind }) => {
       await deleteZoneDraft(transaction, zoneId);
       return changeKind === 'replacement' ? replaceZone(transaction, record) : saveZone(transaction, record);
@@ -59,9 +59,9 @@ export function useSaveZone({ zoneId, storedZone, onSaved }) {
   async function saveRecord(record) {
     const changeKind = await chooseChangeKind(record);
     if (changeKind) {
-      mutation.mutate({ record, changeKind });
+      save({ record, changeKind });
     }
   }
 
-  return { saveRecord, isSaving: mutation.isPending || mutation.isSuccess };
+  return { saveRecord, isSaving };
 }

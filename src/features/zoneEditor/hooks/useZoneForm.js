@@ -3,6 +3,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { applyEdits } from '../../../domain/applyEdits';
 import { translateErrors } from '../../../i18n/translateErrors';
 import { createShape, hasSameRings } from '../shapeEdits';
 import { selectCommittedShape } from '../slice/selectors';
@@ -27,9 +28,10 @@ export function useZoneForm({ zoneId, recordId, storedZone, otherZones, draft })
     validate: (values) =>
       translateErrors(validateFormValues(values, storedZone?.status === 'archived' ? [] : otherZones), t),
     onSubmit(values) {
-      // An unedited shape is left out, so that a rename keeps a boundary that another device has corrected meanwhile.
+      const record = applyEdits(storedZone, parseFormValues(values), parseFormValues(initial.values));
+      // The boundary, the holes and the area depend on each other, so they are saved or left out together.
       const shapeFields = storedZone && !hasShapeChanged ? {} : buildShapeFields(shape);
-      return saveRecord({ ...storedZone, id: recordId, ...parseFormValues(values), ...shapeFields });
+      return saveRecord({ ...record, ...shapeFields, id: recordId });
     },
   });
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildActiveRun, buildEvent, buildPump, buildZone } from '../../../../test/builders';
 import { buildScreenRectangle } from '../../../../test/mapFixtures';
 import { renderApp } from '../../../../test/renderApp';
-import { enterText, openTab, pressButton, pressControl } from '../../../../test/userActions';
+import { doubleTapButton, enterText, openTab, pressButton, pressControl } from '../../../../test/userActions';
 import {
   getEditedPolygon,
   getMap,
@@ -43,18 +43,28 @@ describe('names', () => {
     await waitForServerZones(api, [{ status: 'archived' }, { name: 'North Block', status: 'active' }]);
   });
 
-  test('a rename keeps a boundary that was pulled while the editor was open', async () => {
+  test('a rename keeps the changes that were pulled while the editor was open', async () => {
     const { api } = await renderApp({ isTablet: true, records: { zone: [zone] } });
     await openZoneForEditing('North Block');
-    const correctedZone = { ...zone, boundary: SQUARE, updatedAt: '2026-01-19T00:00:00.000Z' };
+    const correctedZone = { ...zone, boundary: SQUARE, crop: 'Maize', updatedAt: '2026-01-19T00:00:00.000Z' };
     await act(() => api.putRecords({ zone: [correctedZone, buildZone({ name: 'South Block' })] }));
     await waitFor(() => expect(getMap().props.polygons).toHaveLength(2));
 
     await enterText('Name', 'Top Block');
     await pressButton('Save zone');
 
-    await waitForServerZones(api, [{ name: 'South Block' }, { name: 'Top Block', boundary: SQUARE }]);
+    await waitForServerZones(api, [{ name: 'South Block' }, { name: 'Top Block', boundary: SQUARE, crop: 'Maize' }]);
   });
+});
+
+test('a double tap on Save sends one change', async () => {
+  const { api } = await renderApp({ records: { zone: [zone] } });
+  await openZoneForEditing('North Block');
+  await pressButton('Next');
+  await enterText('Name', 'Top Block');
+  await doubleTapButton('Save zone');
+  await waitForServerZones(api, [{ name: 'Top Block' }]);
+  expect(api.getCalls('/sync/push').flatMap(({ body }) => body.changes)).toHaveLength(1);
 });
 
 describe('drafts', () => {
