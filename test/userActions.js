@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-/** Presses the control once it is on screen and enabled. */
-export async function pressControl(role, name) {
+/** Presses the control once it is on screen and enabled. A text `label` omits the description of a ListRow. */
+export async function pressControl(role, label) {
+  const name = typeof label === 'string' ? new RegExp(`^${RegExp.escape(label)}(, |$)`) : label;
   await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
   await userEvent.press(screen.getByRole(role, { name }));
 }

@@ -15,7 +15,7 @@ import { createAccount, expect, PHONE, test } from './support/fixtures';
 
 async function openMenuItem(page, name) {
   await page.getByRole('button', { name: 'Zones menu' }).click();
-  await page.getByRole('button', { name, exact: true }).click();
+  await page.getByRole('button', { name: `${name}, ` }).click();
 }
 
 async function chooseFile(page, name, bytes) {

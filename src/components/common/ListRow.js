@@ -20,10 +20,10 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
+  const name = description ? `${label}, ${description}` : label;
   return (
     <Touchable
-      aria-label={value ? `${label}: ${value}` : label}
-      accessibilityHint={description}
+      aria-label={value ? `${name}: ${value}` : name}
       style={[styles.row, hasDivider && styles.divider, style]}
       {...touchableProps}
     >

@@ -29,7 +29,7 @@ test('an unticked pump is unassigned on save', async () => {
 
 test('a pump that is running in the zone cannot be unticked', async () => {
   await openAssignPumps({ zonePump: [buildZonePump(parentIds)], activeRun: [buildActiveRun(parentIds)] });
-  expect(await screen.findByRole('checkbox', { name: 'Pump A' })).toBeDisabled();
+  expect(await screen.findByRole('checkbox', { name: /^Pump A/ })).toBeDisabled();
 });
 
 test('an added pump is ticked together with the earlier unsaved ticks', async () => {
@@ -39,6 +39,6 @@ test('an added pump is ticked together with the earlier unsaved ticks', async ()
   await enterText('Pump name', 'Pump B');
   await enterText('Flow rate', '80');
   await pressButton('Save pump');
-  await screen.findByRole('checkbox', { name: 'Pump B', checked: true });
+  await screen.findByRole('checkbox', { name: /^Pump B/, checked: true });
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
