@@ -41,6 +41,12 @@ export function getSearchKey(text) {
     .replace(/[\u0300-\u036f]/g, '');
 }
 
+export function listSearchTerms(query) {
+  return getSearchKey(query).split(' ').filter(Boolean);
+}
+
+/** Tells whether `text` contains every word of `query`, in any order. */
 export function matchesSearch(text, query) {
-  return getSearchKey(text).includes(getSearchKey(query));
+  const searchKey = getSearchKey(text);
+  return listSearchTerms(query).every((term) => searchKey.includes(term));
 }

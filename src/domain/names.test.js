@@ -39,3 +39,7 @@ describe('findFreeName', () => {
 test('matchesSearch ignores case and accents', () => {
   expect(matchesSearch('Peña Ōtaki', 'PENA ota')).toBe(true);
 });
+
+test('matchesSearch matches the words of a query in any order', () => {
+  expect(matchesSearch('Australia/Brisbane', 'brisbane australia')).toBe(true);
+});

@@ -6,6 +6,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
+// Each word becomes an SQL condition, and SQLite limits the depth of an expression.
+const MAX_QUERY_LENGTH = 200;
+
 /** `background` is a key of PALETTE. */
 export function SearchField({ label, value, onChangeText, background = 'card', style, ...inputProps }) {
   const { t } = useTranslation();
@@ -16,6 +19,7 @@ export function SearchField({ label, value, onChangeText, background = 'card', s
       placeholder={label}
       value={value}
       onChangeText={onChangeText}
+      maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

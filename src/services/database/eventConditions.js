@@ -1,5 +1,5 @@
 // SQL fragments for queries in which irrigation_event has the alias "event".
-import { getNameKey, getSearchKey } from '../../domain/names';
+import { getNameKey, listSearchTerms } from '../../domain/names';
 
 /** An event with no water source, or a deleted one, counts towards its pump's current one. The query must join `pump`. */
 export const EVENT_WATER_SOURCE_ID = `CASE
@@ -20,7 +20,6 @@ export function buildWhereClause(
   { isDeleted, zoneIds, pumpIds, cropKeys, recordedBy, start, end, search = '' },
   lastEvent,
 ) {
-  const searchKey = getSearchKey(search);
   const conditions = [
     // A literal, because SQLite matches a partial index before it binds parameters.
     { sql: isDeleted ? 'event.deleted = 1' : 'event.deleted = 0', params: [] },
@@ -30,7 +29,7 @@ export function buildWhereClause(
     buildListCondition('event.recorded_by_key', recordedBy?.map(getNameKey)),
     start && { sql: 'event.start_at >= ?', params: [start] },
     end && { sql: 'event.start_at < ?', params: [end] },
-    searchKey && { sql: SEARCH_CONDITION, params: [searchKey, searchKey, searchKey] },
+    ...listSearchTerms(search).map((term) => ({ sql: SEARCH_CONDITION, params: [term, term, term] })),
     lastEvent && { sql: '(event.start_at, event.id) < (?, ?)', params: [lastEvent.start, lastEvent.id] },
   ].filter(Boolean);
   return { sql: conditions.map(({ sql }) => sql).join(' AND '), params: conditions.flatMap(({ params }) => params) };

@@ -61,6 +61,7 @@ describe('listEventPage', () => {
     ['a crop', { search: 'maiz' }, { crop: 'Maíz' }],
     ['a worker name with an added accent', { search: 'José' }, { recordedBy: 'jose' }],
     ['notes across a line break', { search: 'valve leaks' }, { notes: 'Top valve\nleaks' }],
+    ['words from different fields, in any order', { search: 'tom otaki pena' }, { zoneId: zone.id }],
     ['SQL wildcards as text', { search: '%' }, { notes: 'Valve 50% open' }],
     ['a quote as text', { search: "o'b" }, { recordedBy: "O'Brien" }],
   ])('filters by %s', async (_, filters, overrides) => {
