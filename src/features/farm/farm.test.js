@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { buildPump } from '../../../test/builders';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildFarm, buildPump } from '../../../test/builders';
 import { renderApp, renderSignedInApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 
@@ -57,6 +57,17 @@ describe('Farm Setup', () => {
 });
 
 describe('Farm Editor', () => {
+  test("keeps another device's change to a field that the user did not edit", async () => {
+    const { api } = await openFarmEditor();
+    await enterText('Farm name', 'Creekside');
+    await act(() =>
+      api.putRecords({ farm: [buildFarm({ defaultCostPerM3: 5, updatedAt: '2026-01-02T00:00:00.000Z' })] }),
+    );
+    await screen.findByText('$0.05/m³', { includeHiddenElements: true });
+    await pressButton('Save farm');
+    await expectServerFarm(api, { name: 'Creekside', defaultCostPerM3: 5 });
+  });
+
   test('changes the currency after a confirmation', async () => {
     const { api } = await openFarmEditor({ pump: [buildPump()] });
     await saveCurrency('AUD');

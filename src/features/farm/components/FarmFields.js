@@ -6,7 +6,7 @@ import { SelectField } from '../../../components/common/SelectField';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { createNumberFormatters } from '../../../i18n/numberFormatters';
 import { parseFarmFormValues } from '../farmFormValues';
-import { CURRENCY_OPTIONS, getMonthOptions, getTimeZoneOptions } from '../farmOptions';
+import { getCurrencyOptions, getMonthOptions, getTimeZoneOptions } from '../farmOptions';
 
 const M3_PER_MEGALITER = 1000;
 
@@ -32,7 +32,11 @@ export function FarmFields({ form }) {
   return (
     <>
       <FormTextField form={form} name="name" label={t('fields.name')} autoCapitalize="words" />
-      <SelectField label={t('fields.currency')} options={CURRENCY_OPTIONS} {...getSelectProps('currency')} />
+      <SelectField
+        label={t('fields.currency')}
+        options={getCurrencyOptions(form.values.currency)}
+        {...getSelectProps('currency')}
+      />
       <FormTextField
         isOptional
         form={form}
@@ -49,7 +53,7 @@ export function FarmFields({ form }) {
       />
       <SelectField
         label={t('fields.timeZone')}
-        options={getTimeZoneOptions(form.initialValues.timeZone)}
+        options={getTimeZoneOptions([form.values.timeZone, form.initialValues.timeZone])}
         {...getSelectProps('timeZone')}
       />
       <Field label={t('fields.units')}>

@@ -13,10 +13,18 @@ export function useFarmForm(farm, submit) {
   const { localization } = useAdapters();
   const [locale] = useState(localization.getLocale);
   const parseValues = (values) => parseFarmFormValues(values, locale.decimalSeparator);
+  const storedValues = buildFarmFormValues(farm ?? getFarmDefaults(locale), locale.decimalSeparator);
+  const [initialValues] = useState(storedValues);
+
+  // Another device can change the farm while the form is open.
+  function applyEdits(values) {
+    const edits = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
+    return { ...storedValues, ...Object.fromEntries(edits) };
+  }
 
   return useFormik({
-    initialValues: buildFarmFormValues(farm ?? getFarmDefaults(locale), locale.decimalSeparator),
+    initialValues,
     validate: (values) => translateErrors(validateFarm(parseValues(values)), t),
-    onSubmit: (values, helpers) => submit(parseValues(values), helpers),
+    onSubmit: (values, helpers) => submit(parseValues(applyEdits(values)), helpers),
   });
 }

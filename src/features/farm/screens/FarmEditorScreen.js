@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/common/ActionButton';
 import { FormPage } from '../../../components/common/FormPage';
 import { getCurrencyExponent } from '../../../domain/money';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { useDatabase } from '../../../hooks/useDatabase';
 import { useDialog } from '../../../hooks/useDialog';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFarm } from '../../../hooks/useFarm';
 import { hasRecordedAmounts } from '../../../services/database/farmRepository';
 import { FarmFields } from '../components/FarmFields';
@@ -18,7 +18,7 @@ export function FarmEditorScreen({ navigation }) {
   const { confirmAction } = useDialog();
   const saveFarm = useSaveFarm();
   const form = useFarmForm(farm, submitFarm);
-  const disableGuard = useDiscardGuard(form.dirty);
+  const closeEditor = useCloseEditor(form.dirty);
 
   async function confirmCurrency(currency, setFieldError) {
     if (currency === farm.currency) {
@@ -34,11 +34,6 @@ export function FarmEditorScreen({ navigation }) {
       message: t('currencyChange.message', currencies),
       confirmLabel: t('currencyChange.confirm'),
     });
-  }
-
-  function closeEditor() {
-    disableGuard();
-    navigation.goBack();
   }
 
   async function submitFarm(farmFields, { setFieldError }) {
