@@ -19,6 +19,7 @@ import { WaterSourcesScreen } from '../features/waterSources/screens/WaterSource
 import { ZoneEditorScreen } from '../features/zoneEditor/screens/ZoneEditorScreen';
 import { ArchivedZonesScreen } from '../features/zones/screens/ArchivedZonesScreen';
 import { ZoneDetailScreen } from '../features/zones/screens/ZoneDetailScreen';
+import { EditorLayout } from './EditorLayout';
 import { FarmTabs } from './FarmTabs';
 import { EDITOR_OPTIONS, STACK_OPTIONS } from './stackOptions';
 
@@ -38,7 +39,7 @@ export function FarmStack() {
       <Stack.Screen name="WaterStatement" component={WaterStatementScreen} />
       <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       <Stack.Screen name="ResetCode" component={ResetCodeScreen} />
-      <Stack.Group screenOptions={EDITOR_OPTIONS}>
+      <Stack.Group screenOptions={EDITOR_OPTIONS} screenLayout={(layoutProps) => <EditorLayout {...layoutProps} />}>
         <Stack.Screen name="BoundaryImport" component={BoundaryImportScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="StartRun" component={StartRunScreen} />

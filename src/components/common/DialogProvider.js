@@ -1,19 +1,26 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DialogContext } from '../../hooks/useDialog';
 import { Dialog } from './Dialog';
 
-/** Provides useDialog. Dialogs that are requested while one is open wait their turn. */
+/** Provides useDialog. Dialogs that are requested while one is open are queued. */
 export function DialogProvider({ children }) {
   const { t } = useTranslation();
   const [queue, setQueue] = useState([]);
+  const queuedTitles = useRef(new Set());
 
   const dialogs = useMemo(() => {
-    function openDialog(dialogProps) {
+    async function openDialog(dialogProps) {
+      // A double tap requests the same dialog twice.
+      if (queuedTitles.current.has(dialogProps.title)) {
+        return null;
+      }
+      queuedTitles.current.add(dialogProps.title);
       Keyboard.dismiss();
       return new Promise((resolve) => {
         function onClose(value) {
+          queuedTitles.current.delete(dialogProps.title);
           setQueue((current) => current.filter((dialog) => dialog.onClose !== onClose));
           resolve(value);
         }

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useAdapters } from '../../hooks/useAdapters';
 import { ToastContext } from '../../hooks/useToast';
 import { Toast } from './Toast';
@@ -27,7 +27,11 @@ export function ToastProvider({ children }) {
         haptics.notifySuccess();
         setToast({ message, action });
       },
-      showError: (message) => setToast({ message, isError: true }),
+      showError(message) {
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
+        setToast({ message, isError: true });
+      },
       dismissToast: () => setToast(null),
     }),
     [haptics],

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Page } from '../../../components/common/Page';
 import { QueryFallback } from '../../../components/common/QueryFallback';
-import { useToast } from '../../../hooks/useToast';
 import { useRecordingContext } from '../hooks/useRecordingContext';
 
 function getTargetKind({ eventId, runId }) {
@@ -19,12 +17,6 @@ export function RecordingLoader({ Form, title, params }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { context, isTargetMissing, queries } = useRecordingContext(params);
-  const { dismissToast } = useToast();
-
-  // The previous event's toast would cover this one's totals, with its Undo next to Save.
-  useEffect(() => {
-    dismissToast();
-  }, [dismissToast]);
 
   if (context) {
     return <Form title={title} context={context} />;
