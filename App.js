@@ -21,7 +21,10 @@ import { createStore } from './src/store/createStore';
 export function App({ adapters }) {
   const [store] = useState(createStore);
   const [queryClient] = useState(createQueryClient);
-  const [i18n] = useState(() => createI18n(adapters.localization.getLocale().languageCode));
+  const [i18n] = useState(() => {
+    const { languageCode, languageTag } = adapters.localization.getLocale();
+    return createI18n(languageCode, languageTag);
+  });
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   if (!areFontsLoaded && !fontError) {

@@ -7,7 +7,8 @@ import { es } from './locales/es';
 /** Each supported language's name in that language. */
 export const LANGUAGE_NAMES = { en: 'English', es: 'Español' };
 
-export function createI18n(languageCode) {
+/** `numberLocale` formats `{{value, number}}` in every language, so that counts match the app's other figures. */
+export function createI18n(languageCode, numberLocale = languageCode) {
   const i18n = createInstance();
   i18n.init({
     resources: { en, es },
@@ -18,5 +19,7 @@ export function createI18n(languageCode) {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  const numberFormat = new Intl.NumberFormat(numberLocale);
+  i18n.services.formatter.add('number', (value) => numberFormat.format(value));
   return i18n;
 }
