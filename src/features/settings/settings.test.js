@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 
@@ -51,6 +51,22 @@ test('sign-out says that unsent work stays on the device', async () => {
   await pressButton('Save farm');
   await pressButton('Sign out');
   expect(await screen.findByText(/It stays on this device/)).toBeOnTheScreen();
+});
+
+test('a double tap on Sign out asks once', async () => {
+  await openSettings();
+  const button = await screen.findByRole('button', { name: 'Sign out' });
+  await userEvent.press(button);
+  await userEvent.press(button);
+  await pressButton('Cancel');
+  expect(screen.queryByText('Sign out?')).toBeNull();
+});
+
+test('a password change names an expired session', async () => {
+  const { api } = await openSettings();
+  await act(() => api.revokeSessions());
+  await submitPasswordChange(PASSWORD);
+  expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
 });
 
 test('a password change is confirmed', async () => {

@@ -20,7 +20,7 @@ export function useCredentialsForm(initialValues, submit) {
       if (field in values) {
         setFieldError(field, t([`errors.${code}`, 'errors.invalid']));
       } else {
-        setStatus(t([`errors.${code}`, 'errors.unexpected']));
+        setStatus(t([`errors.${code}`, error.status === 401 ? 'errors.sessionExpired' : 'errors.unexpected']));
       }
     }
   }

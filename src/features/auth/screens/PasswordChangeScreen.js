@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { FormPage } from '../../../components/common/FormPage';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { useToast } from '../../../hooks/useToast';
 import { PasswordField } from '../components/PasswordField';
 import { SubmitButton } from '../components/SubmitButton';
@@ -13,13 +13,12 @@ export function PasswordChangeScreen({ navigation }) {
   const { changePassword } = useSession();
   const { showSuccess } = useToast();
   const form = useCredentialsForm({ currentPassword: '', newPassword: '' }, submitPasswords);
-  const disableGuard = useDiscardGuard(form.dirty);
+  const closeEditor = useCloseEditor(form.dirty);
 
   async function submitPasswords(passwords) {
     await changePassword(passwords);
     showSuccess(t('changePassword.done'));
-    disableGuard();
-    navigation.goBack();
+    closeEditor();
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { FormPage } from '../../../components/common/FormPage';
+import { useCloseEditor } from '../../../hooks/useCloseEditor';
 import { useToast } from '../../../hooks/useToast';
 import { ForgotPasswordLink } from '../components/ForgotPasswordLink';
 import { PasswordField } from '../components/PasswordField';
@@ -12,11 +13,12 @@ export function ReauthenticateScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { user, signIn } = useSession();
   const { showSuccess } = useToast();
+  const closeEditor = useCloseEditor(false);
 
   const form = useCredentialsForm({ password: '' }, async ({ password }) => {
     await signIn({ email: user.email, password });
     showSuccess(t('reauthenticate.done'));
-    navigation.goBack();
+    closeEditor();
   });
 
   return (

@@ -104,7 +104,7 @@ describe('EventHistory', () => {
 
   test.each([
     ['Not sent yet', (api) => api.dropRequests('/sync/push')],
-    ['Rejected by the server', (api) => api.rejectRecords(() => [{ field: 'end', code: 'in_future', message: '' }])],
+    ['Not accepted', (api) => api.rejectRecords(() => [{ field: 'end', code: 'in_future', message: '' }])],
   ])('a restore that the server has not accepted marks the card "%s"', async (mark, addFault) => {
     const { api } = await openHistory([original, meteredVersion]);
     addFault(api);

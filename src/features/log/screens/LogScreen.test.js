@@ -115,7 +115,8 @@ describe('LogScreen', () => {
 
   test('asks for a zone first when the farm has none', async () => {
     await openLog([], { records: { zone: [], zonePump: [] } });
-    expect(await screen.findByText(/trace one first/)).toBeOnTheScreen();
+    await pressButton('Record irrigation');
+    expect(await screen.findByText('No zones yet')).toBeOnTheScreen();
   });
 
   test('shows the pressed event beside the list on a tablet', async () => {

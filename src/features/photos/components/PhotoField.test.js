@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildPickedPhoto, PHOTO_BYTES } from '../../../../test/fakes/fakePhotos';
 import { buildLogEvent, openEventDetail } from '../../../../test/openLog';
-import { pressButton } from '../../../../test/userActions';
+import { openTab, pressButton } from '../../../../test/userActions';
 import { MAX_PHOTO_BYTES } from '../../../domain/limits';
 
 async function openPhotoField(event) {
@@ -19,6 +19,18 @@ describe('PhotoField', () => {
     await screen.findByRole('button', { name: 'Remove photo' });
     await pressButton('Save event');
     await waitFor(() => expect(api.getPhotos().get(api.getRecords('irrigationEvent')[0].photoId)).toEqual(PHOTO_BYTES));
+  });
+
+  test('a photo that cannot be uploaded counts as unsent', async () => {
+    const { api } = await openPhotoField();
+    api.dropRequests('/photos');
+    await pressButton('Choose a photo');
+    await screen.findByRole('button', { name: 'Remove photo' });
+    await pressButton('Save event');
+    await waitFor(() => expect(api.getCalls('/photos')).not.toEqual([]));
+    await pressButton('Back');
+    await openTab('Zones');
+    expect(await screen.findByRole('button', { name: '1 to send' })).toBeOnTheScreen();
   });
 
   test('removes a photo from its event', async () => {

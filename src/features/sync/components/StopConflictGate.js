@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Page } from '../../../components/common/Page';
 import { ScrollContent } from '../../../components/common/ScrollContent';
-import { SPACE } from '../../../constants/metrics';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
@@ -55,7 +54,7 @@ function StopConflictPage({ noticeId, ownEvent, otherEvent }) {
   return (
     <View role="dialog" aria-modal aria-label={t('stopConflict.title')} style={StyleSheet.absoluteFill}>
       <Page title={t('stopConflict.title')}>
-        <ScrollContent contentStyle={styles.content}>
+        <ScrollContent>
           <AppText variant="title">{getRecordLabels('irrigationEvent', ownEvent).title}</AppText>
           <AppText color="textMuted">{t('stopConflict.message')}</AppText>
           <StopVersionCard
@@ -76,5 +75,4 @@ function StopConflictPage({ noticeId, ownEvent, otherEvent }) {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  content: { gap: SPACE.md },
 });

@@ -5,7 +5,6 @@ import { ActionButton } from '../../../components/common/ActionButton';
 import { Notice } from '../../../components/common/Notice';
 import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
-import { PendingPhotosNotice } from '../../photos/components/PendingPhotosNotice';
 import { formatTimeSpan } from '../formatTimeSpan';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 import { CardHeader } from './CardHeader';
@@ -28,7 +27,6 @@ export function SyncOverview({ status }) {
     <Surface style={styles.card}>
       <CardHeader {...summary} />
       {obstacle && <Notice message={t(`obstacles.${obstacle}`)} />}
-      <PendingPhotosNotice />
       {isClockWrong && (
         <Notice
           icon="clock-alert-outline"

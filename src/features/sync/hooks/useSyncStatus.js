@@ -3,21 +3,23 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { countQueuedRecords, listRejectedChanges } from '../../../services/database/pendingChangeRepository';
 import { listNotices } from '../../../services/database/syncNoticeRepository';
 import { useSession } from '../../auth/hooks/useSession';
+import { usePendingPhotoCount } from '../../photos/hooks/usePhotoStatus';
 import { useLastSyncedAt } from './useLastSyncedAt';
 import { useSyncEngineState } from './useSyncEngineState';
 
-const EMPTY_QUEUE = { pendingCount: 0, rejectedChanges: [] };
+const EMPTY_QUEUE = { pendingRecordCount: 0, rejectedChanges: [] };
 const NO_NOTICES = [];
 
 async function summarizeQueue(transaction) {
   const rejectedChanges = await listRejectedChanges(transaction);
-  return { rejectedChanges, pendingCount: (await countQueuedRecords(transaction)) - rejectedChanges.length };
+  return { rejectedChanges, pendingRecordCount: (await countQueuedRecords(transaction)) - rejectedChanges.length };
 }
 
-/** `pendingCount` counts the records that wait to be sent; rejected records are listed apart. */
+/** `pendingCount` counts the records and photos that wait to be sent; rejected records are listed apart. */
 export function useSyncStatus() {
   const { isExpired } = useSession();
   const engineState = useSyncEngineState();
+  const pendingPhotoCount = usePendingPhotoCount();
   const { data: lastSyncedAt = null } = useLastSyncedAt();
   const { data: queue = EMPTY_QUEUE, isPending } = useDatabaseQuery({
     queryKey: ['queueSummary'],
@@ -32,7 +34,9 @@ export function useSyncStatus() {
 
   return {
     ...engineState,
-    ...queue,
+    pendingCount: queue.pendingRecordCount + pendingPhotoCount,
+    pendingPhotoCount,
+    rejectedChanges: queue.rejectedChanges,
     isLoading: isPending,
     isExpired,
     isClockWrong: Math.abs(engineState.clockOffsetMs) > FUTURE_TOLERANCE_MS,

@@ -7,7 +7,7 @@ export function useSyncSummary(status) {
   const { t } = useTranslation('sync');
   const { formatDayAndTime } = useFormatters();
   const { name, icon, tone } = getSyncCondition(status);
-  const { lastSyncedAt, pendingCount } = status;
+  const { lastSyncedAt, pendingCount, pendingPhotoCount } = status;
 
   return {
     icon,
@@ -16,6 +16,7 @@ export function useSyncSummary(status) {
     details: [
       lastSyncedAt && t('lastSync', { time: formatDayAndTime(lastSyncedAt) }),
       t('pendingCount', { count: pendingCount }),
+      pendingPhotoCount > 0 && t('pendingPhotos', { count: pendingPhotoCount }),
     ],
   };
 }

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Page } from '../../../components/common/Page';
 import { ScrollContent } from '../../../components/common/ScrollContent';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import { SPACE } from '../../../constants/metrics';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { deleteNotices } from '../../../services/database/syncNoticeRepository';
 import { NoticeCard } from '../components/NoticeCard';
@@ -14,7 +12,7 @@ import { SyncOverview } from '../components/SyncOverview';
 import { useRecordLabels } from '../hooks/useRecordLabels';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
-// Both lists are worked off from the top, so further cards appear as these are dealt with.
+// The lists are not virtualized. Further cards appear as these are resolved.
 const MAX_CARD_COUNT = 30;
 
 export function SyncStatusScreen({ navigation }) {
@@ -26,7 +24,7 @@ export function SyncStatusScreen({ navigation }) {
 
   return (
     <Page title={t('title')} onBack={navigation.goBack}>
-      <ScrollContent contentStyle={styles.content}>
+      <ScrollContent>
         <SyncOverview status={status} />
 
         {rejectedChanges.length > 0 && <SectionHeading title={t('rejected.heading')} detail={t('rejected.detail')} />}
@@ -73,7 +71,3 @@ function OverflowCount({ totalCount }) {
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
-});
