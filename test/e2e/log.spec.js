@@ -1,6 +1,7 @@
 import { pushRecords } from '../../dev/serverRequests';
 import { buildEvent, buildPump, buildZone, buildZonePump } from '../builders';
 import { createAccount, expect, PHONE, test } from './support/fixtures';
+import { clickButton } from './support/userActions';
 
 const METER_PHOTO_SIZE = { width: 800, height: 600 };
 
@@ -15,7 +16,6 @@ async function createLogAccount(eventOverrides = [{}]) {
   return { ...(await createAccount({ zone: zones, pump: [pump], zonePump, irrigationEvent: events })), events };
 }
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const getCards = (page) => page.getByTestId('dayList').getByRole('button');
 
 async function openLog(openDevice, options) {

@@ -1,13 +1,8 @@
 import { buildRecordingFarm } from '../../buildRecordingFarm';
 import { createAccount, expect, PHONE, test } from '../support/fixtures';
+import { recordEvent } from '../support/userActions';
 
 const DAY_MS = 86_400_000;
-
-async function recordEvent(page) {
-  await page.getByRole('button', { name: 'Record irrigation for North Block' }).click();
-  await page.getByRole('textbox', { name: 'Duration' }).fill('3');
-  await page.getByRole('button', { name: 'Save event' }).click();
-}
 
 test('acceptance 10: an event added offline is sent on reconnect and appears on a second device', async ({
   openDevice,
