@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { getSeasonRangeByYear, getSeasonStartYear } from '../seasons';
 
 export const RANGE_PRESETS = ['thisSeason', 'lastSeason', 'thisMonth', 'lastMonth', 'last7Days'];
-export const MAX_RANGE_YEARS = 25;
+const MAX_RANGE_YEARS = 25;
 
 const getLocalDay = (instant, timeZone) => DateTime.fromISO(instant, { zone: timeZone }).startOf('day');
 
