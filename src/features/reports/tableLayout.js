@@ -17,17 +17,20 @@ function estimateFigureWidth(text) {
 }
 
 /** Lists the width of the widest figure in each column. */
-function listFigureWidths({ columns, rows, total }) {
+function listFigureWidths(columns, rows) {
   return columns.map((_, index) => {
-    const texts = [...rows, total].flatMap(({ cells }) => [cells[index].text, cells[index].change ?? '']);
+    const texts = rows.flatMap(({ cells }) => [cells[index].text, cells[index].change ?? '']);
     return Math.max(...texts.map(estimateFigureWidth));
   });
 }
 
-/** Returns the width that fits each figure of `table` under its heading, as a card shows it. */
-export function estimateCardFigureWidth(table, fontScale) {
-  const headingWidths = table.columns.map(({ heading }) => heading.length * CAPTION_LETTER_WIDTH);
-  return Math.max(...listFigureWidths(table), ...headingWidths) * fontScale + SPACE.xs;
+/** Returns how many figures of `rows` fit across a card of `width`. The volume is in the card's header instead. */
+export function estimateFiguresPerLine({ columns, rows }, width, fontScale) {
+  const figureWidths = listFigureWidths(columns, rows);
+  const textWidths = columns.map(({ id, heading }, index) =>
+    id === 'volumeM3' ? 0 : Math.max(figureWidths[index], heading.length * CAPTION_LETTER_WIDTH),
+  );
+  return Math.max(1, Math.floor(width / (Math.max(...textWidths) * fontScale + SPACE.xs)));
 }
 
 /**
@@ -35,11 +38,10 @@ export function estimateCardFigureWidth(table, fontScale) {
  * column from rows that it has not rendered, so widths are estimated from the text.
  * Headings wrap only when `availableWidth` needs it.
  */
-export function estimateTableLayout(table, availableWidth, fontScale) {
-  const { columns, rows } = table;
+export function estimateTableLayout({ columns, rows, total }, availableWidth, fontScale) {
   const maxNameLength = Math.max(...rows.map((row) => row.name.length));
   const nameWidth = Math.max(MIN_NAME_WIDTH, (maxNameLength * DIGIT_WIDTH) / NAME_LINE_COUNT) * fontScale;
-  const figureWidths = listFigureWidths(table);
+  const figureWidths = listFigureWidths(columns, [...rows, total]);
 
   function estimateLayout(splitHeading) {
     const columnWidths = columns.map(({ heading }, index) => {

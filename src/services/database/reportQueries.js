@@ -82,18 +82,18 @@ export function listCropGroups(reader) {
   );
 }
 
-/** Lists the ids of the events that match `filters`, oldest first. */
-export async function listEventIds(reader, filters) {
+/** Lists the rowids of the events that match `filters`, oldest first. Unlike ids, they are in every index. */
+export async function listEventRowIds(reader, filters) {
   const where = buildWhereClause(filters);
   const rows = await reader.getAll(
-    `SELECT id FROM irrigation_event AS event WHERE ${where.sql} ORDER BY start_at, id`,
+    `SELECT rowid AS rowId FROM irrigation_event AS event WHERE ${where.sql} ORDER BY start_at, rowid`,
     where.params,
   );
-  return rows.map((row) => row.id);
+  return rows.map((row) => row.rowId);
 }
 
-/** Lists the events with `eventIds`, oldest first, with the names of their zone, pump and water source. */
-export function listExportedEvents(reader, eventIds) {
+/** Lists the events with `rowIds`, oldest first, with the names of their zone, pump and water source. */
+export function listExportedEvents(reader, rowIds) {
   return reader.getAll(
     `SELECT event.id, event.start_at AS start, event.end_at AS end, event.duration_h AS durationH, event.crop,
        event.flow_rate_m3h AS flowRateM3h, event.volume_m3 AS volumeM3, event.volume_source AS volumeSource,
@@ -106,7 +106,7 @@ export function listExportedEvents(reader, eventIds) {
      LEFT JOIN zone ON zone.id = event.zone_id
      LEFT JOIN pump ON pump.id = event.pump_id
      LEFT JOIN water_source ON water_source.id = ${EVENT_WATER_SOURCE_ID}
-     WHERE event.id IN (SELECT value FROM json_each(?)) ORDER BY event.start_at, event.id`,
-    [JSON.stringify(eventIds)],
+     WHERE event.rowid IN (SELECT value FROM json_each(?)) ORDER BY event.start_at, event.rowid`,
+    [JSON.stringify(rowIds)],
   );
 }

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   name: { flexShrink: 1 },
   volume: { flexGrow: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
-  figure: { paddingRight: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginRight: -SPACE.xs },
+  figure: { paddingRight: SPACE.xs },
 });

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/metrics';
 import { useLayout } from '../../../hooks/useLayout';
-import { estimateCardFigureWidth } from '../tableLayout';
+import { estimateFiguresPerLine } from '../tableLayout';
 import { FigureCard } from './FigureCard';
 
 // Otherwise FlashList follows the first visible row to its new position after a sort.
@@ -15,11 +15,11 @@ const HORIZONTAL_PADDING = 4 * SPACE.lg;
 /** A phone's whole scrolling page: `children`, then the total and the rows of `table`, if any, as cards. */
 export function FigureCardList({ table, onPressRow, children }) {
   const { width, fontScale, bottomInset } = useLayout();
-  const figureWidth = useMemo(() => table && estimateCardFigureWidth(table, fontScale), [table, fontScale]);
-  const cardProps = table && {
-    columns: table.columns,
-    maxFiguresPerLine: Math.max(1, Math.floor((width - HORIZONTAL_PADDING) / figureWidth)),
-  };
+  const maxFiguresPerLine = useMemo(
+    () => table && estimateFiguresPerLine(table, width - HORIZONTAL_PADDING, fontScale),
+    [table, width, fontScale],
+  );
+  const cardProps = { columns: table?.columns, maxFiguresPerLine };
   return (
     <FlashList
       data={table?.rows ?? []}

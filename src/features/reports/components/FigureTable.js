@@ -6,7 +6,7 @@ import { estimateTableLayout } from '../tableLayout';
 import { FigureTableHeader } from './FigureTableHeader';
 import { FigureTableRow } from './FigureTableRow';
 
-const MIN_WHOLE_ROW_COUNT = 5;
+const MIN_WHOLE_ROW_COUNT = 4;
 
 // The list ends in half a row. After a whole one, the total below would seem to be the sum of the visible rows.
 function getMaxRowsHeight(availableHeight) {

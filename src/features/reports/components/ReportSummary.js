@@ -38,12 +38,12 @@ function SummaryFigure({ figure: { id, label, text, unit, change, note }, varian
 }
 
 /** The headline figures of `report`, if there is one, then each water source's allocation. */
-export function ReportSummary({ report }) {
+export function ReportSummary({ report, onLayout }) {
   const context = useTextContext();
   const { isTablet } = useLayout();
   const figures = report ? listSummaryFigures(report, context) : [];
   return (
-    <View style={styles.row}>
+    <View onLayout={onLayout} style={styles.row}>
       {isTablet &&
         figures.map((figure) => (
           <Surface key={figure.id} style={styles.tile}>

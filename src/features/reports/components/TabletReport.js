@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -17,8 +17,8 @@ import { TabletPage, useTabletContentWidth } from './TabletPage';
 const MIN_TWO_COLUMN_WIDTH = 1040;
 const CHART_WIDTH_FRACTION = 0.36;
 
-// The height of everything but the table's rows. Where there is more, as with many water sources, the page scrolls.
-const RESERVED_HEIGHTS = { twoColumns: 504, oneColumn: 940 };
+// The height of everything but the summary and the table's rows.
+const FIXED_HEIGHTS = { twoColumns: 428, oneColumn: 776 };
 
 function canFitBesideChart(table, contentWidth, fontScale) {
   const tableWidth = contentWidth * (1 - CHART_WIDTH_FRACTION) - SPACE.md - 2 * SPACE.lg;
@@ -32,6 +32,7 @@ export function TabletReport({ query, report, exportAction, ...tableProps }) {
   const { t } = useTranslation('reports');
   const contentWidth = useTabletContentWidth();
   const { fontScale } = useLayout();
+  const [summaryHeight, setSummaryHeight] = useState(0);
   const { table } = tableProps;
   const hasTwoColumns = useMemo(
     () => Boolean(table) && canFitBesideChart(table, contentWidth, fontScale),
@@ -39,11 +40,11 @@ export function TabletReport({ query, report, exportAction, ...tableProps }) {
   );
   const chartWidth = hasTwoColumns ? Math.round(contentWidth * CHART_WIDTH_FRACTION) : contentWidth;
   const tableCardWidth = hasTwoColumns ? contentWidth - chartWidth - SPACE.md : contentWidth;
-  const reservedHeight = hasTwoColumns ? RESERVED_HEIGHTS.twoColumns : RESERVED_HEIGHTS.oneColumn;
+  const reservedHeight = summaryHeight + (hasTwoColumns ? FIXED_HEIGHTS.twoColumns : FIXED_HEIGHTS.oneColumn);
 
   return (
     <TabletPage filters={<ReportFilters />} exportAction={exportAction}>
-      <ReportSummary report={report} />
+      <ReportSummary report={report} onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)} />
       {report ? (
         <View style={[styles.cards, hasTwoColumns && styles.columns]}>
           <Surface style={[styles.tableCard, { width: tableCardWidth }]}>

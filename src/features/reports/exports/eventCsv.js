@@ -2,7 +2,7 @@ import { createTimestampFormatter } from '../../../domain/csv/localTimestamps';
 import { joinCsvChunks, serializeCsvChunk } from '../../../domain/csv/serializeCsv';
 import { calculateDepthMm } from '../../../domain/depth';
 import { roundTo } from '../../../domain/numbers';
-import { listEventIds, listExportedEvents } from '../../../services/database/reportQueries';
+import { listEventRowIds, listExportedEvents } from '../../../services/database/reportQueries';
 import { getColumnHeading } from '../columns';
 import { getRecordName } from '../tableText';
 import { createFigureCell } from './csvCells';
@@ -59,12 +59,12 @@ function listEventColumns({ t, farm }) {
 export async function buildEventCsv(reader, { filters, onProgress }, context) {
   const columns = listEventColumns(context);
   const { decimalSeparator } = context.formatters;
-  // The ids are read at once, so that a pull between two pages cannot repeat or skip an event.
-  const eventIds = await listEventIds(reader, filters);
-  const pageCount = Math.ceil(eventIds.length / PAGE_SIZE);
+  // The rowids are read at once, so that a pull between two pages cannot repeat or skip an event.
+  const rowIds = await listEventRowIds(reader, filters);
+  const pageCount = Math.ceil(rowIds.length / PAGE_SIZE);
   const chunks = [serializeCsvChunk([columns.map((column) => column.heading)], decimalSeparator)];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-    const events = await listExportedEvents(reader, eventIds.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE));
+    const events = await listExportedEvents(reader, rowIds.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE));
     const rows = events.map((event) => columns.map((column) => column.getCell(event)));
     chunks.push(serializeCsvChunk(rows, decimalSeparator));
     await onProgress?.((pageIndex + 1) / pageCount);

@@ -19,7 +19,7 @@ const ICONS_BY_EXPORT = {
 
 /**
  * Returns `chooseExport`, which asks what to export from `report` and shares it, `isExporting`, and `progressFraction`,
- * which is `null` except between the pages of an event export.
+ * which is `null` except while the event CSV is being built.
  */
 export function useReportExport(report) {
   const context = useTextContext();
@@ -31,12 +31,13 @@ export function useReportExport(report) {
   const [progressFraction, setProgressFraction] = useState(null);
 
   async function renderProgress(fraction) {
-    setProgressFraction(fraction < 1 ? fraction : null);
+    setProgressFraction(fraction);
     await new Promise((resolve) => setTimeout(resolve));
   }
 
   async function exportEvents() {
     try {
+      await renderProgress(0);
       return await buildEventCsv(database, { filters: report.filters, onProgress: renderProgress }, context);
     } finally {
       setProgressFraction(null);
