@@ -45,6 +45,15 @@ function getChangeKind(previousVersion, version) {
   return previousVersion.deleted ? 'restored' : 'edited';
 }
 
+function getChangeTime({ updatedAt, end }, receivedAt) {
+  // A stopped run's event has the updatedAt of the run's start, so the time of the stop is unknown.
+  if (updatedAt < end) {
+    return null;
+  }
+  // A device clock that is ahead stamps an updatedAt in the future.
+  return updatedAt > receivedAt ? receivedAt : updatedAt;
+}
+
 /** Orders `revisions` as last-writer-wins does, oldest first, without the copies that "Send everything again" adds. */
 function listDistinctRevisions(revisions) {
   return [...revisions]
@@ -65,8 +74,7 @@ export function buildEventHistory(revisions, currentEvent) {
     entries.unshift({
       changeId,
       changedBy,
-      // A stopped run's event has the updatedAt of the run's start, so the time of the stop is unknown.
-      changedAt: version.updatedAt >= version.end ? version.updatedAt : null,
+      changedAt: getChangeTime(version, receivedAt),
       receivedAt,
       kind: getChangeKind(previousVersion, version),
       version,

@@ -14,7 +14,12 @@ function buildHistory(revisions, currentEvent = revisions.findLast(({ outcome })
 
 describe('buildEventHistory', () => {
   test('classifies a creation, an edit, a deletion and a restore, newest first', () => {
-    const versions = [original, buildVersion(11, { notes: 'Leak' }), buildVersion(12, { deleted: true }), buildVersion(13)];
+    const versions = [
+      original,
+      buildVersion(11, { notes: 'Leak' }),
+      buildVersion(12, { deleted: true }),
+      buildVersion(13),
+    ];
     const kinds = buildHistory(versions.map(buildApplied)).map(({ kind }) => kind);
     expect(kinds).toEqual(['restored', 'deleted', 'edited', 'created']);
   });
@@ -53,12 +58,20 @@ describe('buildEventHistory', () => {
     expect(buildHistory([buildApplied({ ...original, updatedAt: original.start })])[0].changedAt).toBeNull();
   });
 
+  test('dates a change no later than its receipt', () => {
+    const receivedAt = '2026-01-15T09:30:00.000Z';
+    expect(buildHistory([{ ...buildApplied(original), receivedAt }])[0].changedAt).toBe(receivedAt);
+  });
+
   test('marks no version as current while the device has an unsent edit', () => {
     expect(buildHistory([buildApplied(original)], buildVersion(11, { notes: 'Leak' }))[0].isCurrent).toBe(false);
   });
 
   test('does not offer a deletion for a restore', () => {
-    const history = buildHistory([buildApplied(buildVersion(11, { deleted: true }))], buildVersion(12, { notes: 'Leak' }));
+    const history = buildHistory(
+      [buildApplied(buildVersion(11, { deleted: true }))],
+      buildVersion(12, { notes: 'Leak' }),
+    );
     expect(history[0].isRestorable).toBe(false);
   });
 });

@@ -64,8 +64,10 @@ export function changeDuration(values, text) {
 /** Sets the `field` "start" or "end". The other one stays if it has been set, and otherwise follows the duration. */
 export function changeTime(values, field, instant, context) {
   const otherField = field === 'start' ? 'end' : 'start';
-  if (values[otherField] === null) {
-    return { ...values, [field]: instant };
+  // Only a wrong device clock saves an event in the future. Its duration is right, so both of its times move.
+  const hasFutureSavedEnd = values.end === context.event?.end && isInFuture(values.end, context.now);
+  if (values[otherField] === null || hasFutureSavedEnd) {
+    return { ...values, [field]: instant, [otherField]: null };
   }
   const times = { ...resolveTimes(values, context), [field]: instant };
   return { ...values, ...buildFixedTimeValues(times, context.decimalSeparator) };

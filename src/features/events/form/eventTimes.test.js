@@ -85,3 +85,11 @@ describe('a stopped run', () => {
     expect(resolveEdits({ run })).toEqual({ start: run.start, end: null, durationH: null });
   });
 });
+
+test.each([
+  ['start', '08:00'],
+  ['end', '11:00'],
+])('an event that a wrong clock saved in the future keeps its duration when its %s is corrected', (field, time) => {
+  const event = buildEvent({ start: '2026-01-16T08:00:00.000Z' });
+  expect(resolveEdits({ event }, [field, time])).toEqual(buildTimes('08:00', '11:00', 3));
+});
