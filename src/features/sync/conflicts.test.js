@@ -23,6 +23,25 @@ test('a notice says that the server renamed a pump, until it is dismissed', asyn
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
+test('the notice of a superseded edit opens the event, whose history has that edit', async () => {
+  const records = buildRecordingFarm({ event: {} });
+  const { api, adapters } = await renderApp({ records, isTablet: true });
+  await act(() => adapters.network.setOnline(false));
+  const laterEdit = { ...records.irrigationEvent[0], notes: 'Leak', updatedAt: '2026-01-21T00:00:00.000Z' };
+  api.putRecords({ irrigationEvent: [laterEdit] });
+  await openTab('Log');
+  await pressButton('Edit event');
+  await enterText('Duration', '2');
+  await pressButton('Save event');
+  await openTab('Zones');
+  await act(() => adapters.network.setOnline(true));
+
+  await pressButton('Synced · 1 notice');
+  await pressButton('Open the event');
+
+  expect(await screen.findByRole('button', { name: 'Restore this version' })).toBeOnTheScreen();
+});
+
 describe('a run that another device has already stopped', () => {
   async function stopRunSecond() {
     const records = buildRecordingFarm();

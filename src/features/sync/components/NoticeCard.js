@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ActionButton } from '../../../components/common/ActionButton';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Surface } from '../../../components/common/Surface';
@@ -13,7 +15,9 @@ export function NoticeCard({
   onDismiss,
 }) {
   const { t } = useTranslation('sync');
-  const messageKey = kind === 'superseded' && table === 'irrigationEvent' ? 'supersededEvent' : kind;
+  const navigation = useNavigation();
+  const isSupersededEvent = kind === 'superseded' && table === 'irrigationEvent';
+  const messageKey = isSupersededEvent ? 'supersededEvent' : kind;
 
   return (
     <Surface style={styles.card}>
@@ -27,6 +31,13 @@ export function NoticeCard({
       <AppText variant="detail">
         {t(`notices.${messageKey}`, { oldName: localRecord.name, newName: serverRecord.name })}
       </AppText>
+      {isSupersededEvent && (
+        <ActionButton
+          variant="outline"
+          label={t('notices.openEvent')}
+          onPress={() => navigation.navigate('EventDetail', { eventId: localRecord.id })}
+        />
+      )}
     </Surface>
   );
 }
