@@ -29,19 +29,21 @@ export function ListRow({
     >
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textMuted'} />}
       {leading}
-      <View style={styles.text}>
-        <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
-        {Boolean(description) && (
-          <AppText variant="detail" color="textMuted">
-            {description}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
+          {Boolean(description) && (
+            <AppText variant="detail" color="textMuted">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {Boolean(value) && (
+          <AppText variant="detail" color="textMuted" numberOfLines={1} style={styles.text}>
+            {value}
           </AppText>
         )}
       </View>
-      {Boolean(value) && (
-        <AppText variant="detail" color="textMuted" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
     </Touchable>
   );
@@ -56,6 +58,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   divider: { borderBottomWidth: 1, borderBottomColor: PALETTE.divider },
-  text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the label wraps under it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  text: { maxWidth: '100%' },
 });

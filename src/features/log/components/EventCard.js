@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   selected: { borderColor: PALETTE.green },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
   heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  shrinkingText: { flexShrink: 1 },
+  shrinkingText: { flexShrink: 1, minWidth: 0 },
 });

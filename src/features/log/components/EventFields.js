@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   divider: { borderTopWidth: 1, borderTopColor: PALETTE.divider },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

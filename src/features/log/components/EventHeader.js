@@ -13,6 +13,8 @@ import { useZone } from '../../zones/hooks/useZones';
 import { useEventRestore } from '../hooks/useEventRestore';
 import { useEventSyncState } from '../hooks/useEventSyncState';
 
+const MIN_TEXT_WIDTH = 120;
+
 /** The event's zone and day, its state, and its main action: Edit, or Restore when it is deleted. */
 export function EventHeader({ event }) {
   const { t } = useTranslation('log');
@@ -40,6 +42,7 @@ export function EventHeader({ event }) {
             label={t('actions.edit')}
             aria-label={t('detail.edit')}
             onPress={() => navigation.navigate('EventEditor', { eventId: event.id })}
+            style={styles.editButton}
           />
         )}
       </Surface>
@@ -67,6 +70,7 @@ export function EventHeader({ event }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
-  text: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  editButton: { marginLeft: 'auto' },
 });

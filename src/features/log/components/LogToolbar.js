@@ -13,8 +13,8 @@ const MIN_SINGLE_ROW_WIDTH = 1024;
 export function LogToolbar({ filters, onChange }) {
   const { t } = useTranslation('log');
   const navigation = useNavigation();
-  const { isTablet, width, fontScale } = useLayout();
-  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
+  const { isTablet, isShort, width, fontScale } = useLayout();
+  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale || (isTablet && isShort);
   const recordButtonProps = {
     icon: 'water-plus',
     label: t('record'),
@@ -42,7 +42,11 @@ export function LogToolbar({ filters, onChange }) {
           style={[ELEVATION.card, isSingleRow ? styles.panelSearch : styles.fullSearch]}
         />
         {isSingleRow && chips}
-        {isTablet ? <ActionButton {...recordButtonProps} /> : <IconButton variant="water" {...recordButtonProps} />}
+        {isTablet && !isShort ? (
+          <ActionButton {...recordButtonProps} />
+        ) : (
+          <IconButton variant="water" {...recordButtonProps} />
+        )}
       </View>
       {!isSingleRow && chips}
     </View>
