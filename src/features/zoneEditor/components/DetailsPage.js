@@ -14,7 +14,9 @@ import { ShapeNotice } from './ShapeNotice';
 /** The zone's form: the side panel on a tablet, and the second step on a phone. */
 export function DetailsPage({ form, isSaving, otherZones, shouldFocusName = false, ...headerProps }) {
   const { t } = useTranslation('zoneEditor');
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  // On a small phone the area would push the name's error behind the keyboard.
+  const isAreaVisible = isTablet || !isShort;
   const isShapeValid = useSelector(selectIsShapeValid);
   const nameInput = useRef(null);
 
@@ -34,7 +36,7 @@ export function DetailsPage({ form, isSaving, otherZones, shouldFocusName = fals
 
   return (
     <FormPage footer={footer} {...headerProps}>
-      <AreaSummary />
+      {isAreaVisible && <AreaSummary />}
       <FormTextField
         ref={nameInput}
         form={form}
