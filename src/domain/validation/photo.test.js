@@ -9,7 +9,10 @@ describe('validatePhoto', () => {
 
   test.each([
     [{ byteCount: MAX_PHOTO_BYTES + 1 }, { code: 'tooManyBytes', maxMegabytes: 10 }],
-    [{ width: 10_000, height: 5001 }, { code: 'tooManyPixels', maxMegapixels: 50 }],
+    [
+      { width: 10_000, height: 5001 },
+      { code: 'tooManyPixels', maxMegapixels: 50 },
+    ],
     [{ mimeType: 'image/tiff' }, { code: 'unsupportedImage' }],
     [{ width: 0, height: 0 }, { code: 'unsupportedImage' }],
   ])('rejects %j', (overrides, expectedError) => {

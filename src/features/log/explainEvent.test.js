@@ -13,8 +13,16 @@ function getExplanation(overrides) {
 describe('explainEvent', () => {
   test.each([
     ['flow rate and duration', { durationH: 1.5 }, '100 m³/h × 1.5 h'],
-    ['readings', { volumeSource: 'meter', startMeterReading: 120, endMeterReading: 148, meterFactorM3: 10 }, '(148 − 120) × 10 m³'],
-    ['a rollover', { volumeSource: 'meter', startMeterReading: 99_900, endMeterReading: 180, meterFactorM3: 1 }, '(180 + 100,000 − 99,900) × 1 m³'],
+    [
+      'readings',
+      { volumeSource: 'meter', startMeterReading: 120, endMeterReading: 148, meterFactorM3: 10 },
+      '(148 − 120) × 10 m³',
+    ],
+    [
+      'a rollover',
+      { volumeSource: 'meter', startMeterReading: 99_900, endMeterReading: 180, meterFactorM3: 1 },
+      '(180 + 100,000 − 99,900) × 1 m³',
+    ],
     ['a typed volume', { volumeSource: 'meter' }, null],
     ['an event without a stored flow rate', { flowRateM3h: null }, null],
   ])('gives the volume formula for %s', (_, overrides, expectedFormula) => {
@@ -31,7 +39,10 @@ describe('explainEvent', () => {
   });
 
   test('shows a missing cost as a dash with its reason', () => {
-    expect(getExplanation({ cost: null }).cost).toMatchObject({ result: '–', method: 'Neither the pump nor the farm had a rate' });
+    expect(getExplanation({ cost: null }).cost).toMatchObject({
+      result: '–',
+      method: 'Neither the pump nor the farm had a rate',
+    });
   });
 
   test('derives the depth from the volume and the area', () => {

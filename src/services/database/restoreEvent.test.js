@@ -23,9 +23,12 @@ describe('restoreEvent', () => {
     expect(event).toEqual({ ...version, updatedAt: expect.any(String) });
   });
 
-  test("wins over a current version that a fast clock stamped", async () => {
+  test('wins over a current version that a fast clock stamped', async () => {
     const version = buildEvent();
-    const { event } = await restoreInto({ irrigationEvent: [{ ...version, updatedAt: '2099-01-01T00:00:00.000Z' }] }, version);
+    const { event } = await restoreInto(
+      { irrigationEvent: [{ ...version, updatedAt: '2099-01-01T00:00:00.000Z' }] },
+      version,
+    );
     expect(event.updatedAt).toBe('2099-01-01T00:00:00.001Z');
   });
 
