@@ -87,7 +87,7 @@ describe('EventHistory', () => {
 
   test('includes a superseded version', async () => {
     await openHistory([original, annotatedVersion, meteredVersion]);
-    expect(await screen.findByText("Another device's version was kept instead of this one.")).toBeOnTheScreen();
+    expect(await screen.findByText("Another device's version was kept when this one arrived.")).toBeOnTheScreen();
   });
 
   test('lists the changes before a restore', async () => {
