@@ -79,6 +79,8 @@ function listSmallControls(page) {
 
 async function expectAccessibleScreen(page, name, loadedText) {
   await waitForText(page, loadedText);
+  // react-native-web gives a modal its role when its opening animation ends.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   expect.soft(await listSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
   expect.soft(await listSmallControls(page), `small controls on ${name}`).toEqual([]);
 }
