@@ -17,7 +17,7 @@ function buildAssignments(zones, pumps) {
 
 function buildRun({ zones, pumps, events, now }) {
   const pumpId = findId(pumps, RUN.pumpName);
-  const start = DateTime.fromISO(now).minus({ hours: RUN.elapsedH }).toUTC().toISO();
+  const start = DateTime.fromISO(now).minus({ hours: RUN.elapsedH }).startOf('minute').toUTC().toISO();
   return {
     id: randomUUID(),
     zoneId: findId(zones, RUN.zoneName),

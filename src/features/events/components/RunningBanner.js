@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingLeft: SPACE.xs },
   text: { flex: 1 },
-  stopButton: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.xl },
+  stopButton: { alignSelf: 'flex-start', minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.xl },
 });

@@ -23,7 +23,7 @@ export function PumpsScreen({ navigation }) {
   const pumpsQuery = usePumps();
   const seasonQuery = useSeasonTotalsByPump();
   return (
-    <Page title={t('tabs.pumps')}>
+    <Page title={t('tabs.pumps')} icon="water-pump">
       {pumpsQuery.data && seasonQuery.data ? (
         <PumpsContent navigation={navigation} pumps={sortByStatus(pumpsQuery.data)} season={seasonQuery.data} />
       ) : (
