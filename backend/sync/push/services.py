@@ -13,6 +13,7 @@ from sync.models import Outcome, Revision
 from sync.notifications import notify_farm_changed
 from sync.push.changes import Change, parse_change
 from sync.push.corrections import correct_conflicts
+from sync.push.revisions import insert_revisions
 from sync.push.unit_of_work import UnitOfWork
 from sync.tables import TABLES
 
@@ -46,7 +47,7 @@ def _push_batch(user: User, changes: list[Change]) -> list[Result]:
         _mark_corrected(revisions, correct_conflicts(unit_of_work))
         unit_of_work.save_rows()
         transaction.on_commit(partial(notify_farm_changed, farm_id=farm.id))
-    Revision.objects.bulk_create(revisions)
+    insert_revisions(revisions)
 
     outcomes_by_change_id.update((revision.change_id, revision.outcome) for revision in revisions)
     return [
@@ -84,11 +85,11 @@ def _apply_change(unit_of_work: UnitOfWork, change: Change) -> Revision:
     farm, table = unit_of_work.farm, change.table
     current_row = unit_of_work.rows[table].get(change.row_id)
     if current_row is None:
-        row = table.model(farm_id=farm.id, created_by=farm.owner_id)
+        row = table.model(farm_id=farm.id, created_by=farm.owner_id, **change.values_by_column)
     else:
         row = copy(current_row)
-    for column, value in change.values_by_column.items():
-        setattr(row, column, value)
+        for column, value in change.values_by_column.items():
+            setattr(row, column, value)
 
     current_updated_at = current_row.updated_at if current_row else None
     is_latest = not current_updated_at or change.values_by_column["updated_at"] > current_updated_at
