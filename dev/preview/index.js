@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../App';
 import { previewAdapters } from '../standIns';
-import './coveredScreens.css';
+import './deviceStyles.css';
 
 registerRootComponent(() => <App adapters={previewAdapters} />);

@@ -44,8 +44,6 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
     color: PALETTE.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 80, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   unit: { paddingRight: SPACE.md },

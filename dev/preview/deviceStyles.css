@@ -6,3 +6,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone draws no focus ring. InputBox shows the focus on its own border. */
+input,
+textarea {
+  outline: none;
+}
