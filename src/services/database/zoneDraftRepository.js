@@ -1,4 +1,5 @@
-// Zone Editor's unsaved work: `{ zoneId, shape, values }`, one for each zone. A new zone's `zoneId` is null.
+// Zone Editor's unsaved work: `{ zoneId, shape, values, initial }`, one for each zone. A new zone's `zoneId` is null.
+// `initial` holds the `shape` and `values` from which the edit began, so that only edited fields are saved.
 import { deleteDraft, getDraft, saveDraft } from './localValues';
 
 const DRAFT_KEY = 'zoneEditor';

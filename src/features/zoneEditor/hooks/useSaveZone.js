@@ -32,7 +32,8 @@ export function useSaveZone({ zoneId, storedZone, onSaved }) {
         }
       },
       onSuccess(zone) {
-        showSuccess(t('saved', { name: zone.name, area: formatArea(zone.areaHa) }));
+        const messageKey = zone.status === 'archived' ? 'savedArchived' : 'saved';
+        showSuccess(t(messageKey, { name: zone.name, area: formatArea(zone.areaHa) }));
         onSaved(zone);
       },
     },

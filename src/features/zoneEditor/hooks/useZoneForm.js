@@ -19,7 +19,9 @@ export function useZoneForm({ zoneId, recordId, storedZone, otherZones, draft })
   const { t } = useTranslation('zoneEditor');
   const navigation = useNavigation();
   const shape = useSelector(selectCommittedShape);
-  const [initial] = useState(() => ({ shape: createShape(storedZone), values: createFormValues(storedZone) }));
+  const [initial] = useState(
+    () => draft?.initial ?? { shape: createShape(storedZone), values: createFormValues(storedZone) },
+  );
   const hasShapeChanged = !hasSameRings(shape, initial.shape);
 
   const form = useFormik({
@@ -36,7 +38,7 @@ export function useZoneForm({ zoneId, recordId, storedZone, otherZones, draft })
   });
 
   const hasChanges = hasShapeChanged || JSON.stringify(form.values) !== JSON.stringify(initial.values);
-  const disableGuard = useDraftPersistence({ zoneId, shape, values: form.values, hasChanges });
+  const disableGuard = useDraftPersistence({ zoneId, shape, values: form.values, initial, hasChanges });
 
   const { saveRecord, isSaving } = useSaveZone({
     zoneId,

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildActiveRun, buildEvent, buildPump, buildZone } from '../../../../test/builders';
 import { buildScreenRectangle } from '../../../../test/mapFixtures';
 import { renderApp } from '../../../../test/renderApp';
@@ -17,6 +18,13 @@ const zone = buildZone();
 
 const waitForServerZones = (api, expectedZones) =>
   waitFor(() => expect(api.getRecords('zone')).toMatchObject(expectedZones));
+
+/** Applies `changes` to `zone` on the server. South Block shows on the map once they are pulled. */
+async function pullZoneChanges(api, changes) {
+  const changedZone = { ...zone, ...changes, updatedAt: '2026-01-19T00:00:00.000Z' };
+  await act(() => api.putRecords({ zone: [changedZone, buildZone({ name: 'South Block' })] }));
+  await waitFor(() => expect(getMap().props.polygons).toHaveLength(2));
+}
 
 describe('names', () => {
   test('saving without a name asks for one', async () => {
@@ -46,9 +54,7 @@ describe('names', () => {
   test('a rename keeps the changes that were pulled while the editor was open', async () => {
     const { api } = await renderApp({ isTablet: true, records: { zone: [zone] } });
     await openZoneForEditing('North Block');
-    const correctedZone = { ...zone, boundary: SQUARE, crop: 'Maize', updatedAt: '2026-01-19T00:00:00.000Z' };
-    await act(() => api.putRecords({ zone: [correctedZone, buildZone({ name: 'South Block' })] }));
-    await waitFor(() => expect(getMap().props.polygons).toHaveLength(2));
+    await pullZoneChanges(api, { boundary: SQUARE, crop: 'Maize' });
 
     await enterText('Name', 'Top Block');
     await pressButton('Save zone');
@@ -67,6 +73,23 @@ test('a double tap on Save sends one change', async () => {
   expect(api.getCalls('/sync/push').flatMap(({ body }) => body.changes)).toHaveLength(1);
 });
 
+test('saving a zone that another device has archived says where it is', async () => {
+  const { api } = await renderApp({ isTablet: true, records: { zone: [zone] } });
+  await openZoneForEditing('North Block');
+  await pullZoneChanges(api, { status: 'archived' });
+  await pressButton('Save zone');
+  expect(await screen.findByText('Saved North Block. It is now in Archived zones.')).toBeOnTheScreen();
+});
+
+test('a rotation to the tablet layout does not reload the map', async () => {
+  await renderApp();
+  await openNewZone();
+  const map = getMap();
+  await act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 844, height: 390 } }));
+  await screen.findByLabelText('Name');
+  expect(map).toBeOnTheScreen();
+});
+
 describe('drafts', () => {
   async function startDraft() {
     const app = await renderApp({ isTablet: true });
@@ -82,6 +105,19 @@ describe('drafts', () => {
     await pressButton('Continue');
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('South Block');
     expect(getEditedPolygon().boundary).toEqual(SQUARE);
+  });
+
+  test('a continued rename keeps the changes that were pulled after it began', async () => {
+    const { api, restart } = await renderApp({ isTablet: true, records: { zone: [zone] } });
+    await openZoneForEditing('North Block');
+    await enterText('Name', 'Top Block');
+    await pullZoneChanges(api, { boundary: SQUARE, crop: 'Maize' });
+
+    await restart();
+    await pressButton('Continue');
+    await pressButton('Save zone');
+
+    await waitForServerZones(api, [{ name: 'South Block' }, { name: 'Top Block', boundary: SQUARE, crop: 'Maize' }]);
   });
 
   test.each([
