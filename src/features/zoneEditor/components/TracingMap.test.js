@@ -176,6 +176,20 @@ describe('Add a corner where I stand', () => {
     expect(getEditedPolygon().boundary).toHaveLength(5);
   });
 
+  test('ignores a position that arrives after its editor has closed', async () => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { adapters } = await renderApp({ isTablet: true, records: { zone: [buildZone({ boundary: SQUARE })] } });
+    await openNewZone();
+    adapters.location.getPosition.mockReturnValue(promise);
+    await pressButton('Add a corner where I stand');
+    await pressButton('Close');
+    await openZoneForEditing('North Block');
+
+    await act(() => resolve({ lat: -19.6, lng: 147.395, accuracyM: 4 }));
+
+    expect(getEditedPolygon().boundary).toEqual(SQUARE);
+  });
+
   test.each([
     [3.2, 'Corner added. GPS accuracy: ±4 m'],
     [35, 'GPS accuracy is only ±35 m. Check this corner on the map.'],

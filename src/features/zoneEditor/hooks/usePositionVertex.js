@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { createCoordinateTarget } from '../../../components/map/cameraTargets';
 
@@ -5,11 +6,13 @@ const SNAP_TOLERANCE_M = 3;
 
 /** Adds a vertex at the device's position. `lastFix` is the `{ vertex, accuracyM }` of the latest one. */
 export function usePositionVertex(map, placement) {
+  const navigation = useNavigation();
   const [lastFix, setLastFix] = useState(null);
 
   async function addPositionVertex() {
     const position = await map.location.requestPosition();
-    if (!position) {
+    // A position can take seconds. By then the store may hold the shape of another zone's editor.
+    if (!position || !navigation.isFocused()) {
       return;
     }
     const { accuracyM, ...coordinate } = position;
