@@ -146,6 +146,16 @@ test('vertices tapped just inside a neighbor snap to its edge', async ({ openDev
   await expect(page.getByText(/^Overlaps/)).toBeHidden();
 });
 
+test('no tool covers Go to coordinates on a small phone in landscape', async ({ openDevice }) => {
+  const { page } = await openDevice({ account: await createAccount(), viewport: { width: 667, height: 375 } });
+  const editor = createZoneEditorPage(page);
+  await editor.openNewZone();
+
+  await editor.getButton('Go to coordinates').click();
+
+  await expect(page.getByLabel('Latitude and longitude')).toBeVisible();
+});
+
 test('an unfinished trace survives a reload', async ({ openDevice }) => {
   const { page, editor } = await openEditor(openDevice);
   await editor.tapPoints(SQUARE);

@@ -24,6 +24,15 @@ async function scrollUntilVisible(page, locator) {
   }).toPass();
 }
 
+test("an empty farm's New zone button clears the tab bar on a phone in landscape", async ({ openDevice }) => {
+  const { page } = await openDevice({ account: await createAccount(), viewport: { width: 844, height: 390 } });
+
+  const button = await page.getByRole('button', { name: 'New zone' }).boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+
+  expect(button.y + button.height).toBeLessThan(tabBar.y);
+});
+
 test('dragging the sheet up shows the search field', async ({ openDevice }) => {
   const page = await openPhoneWithZones(openDevice, 3);
 

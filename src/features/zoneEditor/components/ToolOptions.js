@@ -44,11 +44,13 @@ function PivotOptions({ pivot }) {
 
 function PositionButton({ isLocating, onPress }) {
   const { t } = useTranslation('zoneEditor');
-  const { isShort } = useLayout();
+  const { isShort, isTablet, width, height } = useLayout();
+  // On a small phone in landscape, the map's own buttons reach down to the end of this row.
+  const alignment = !isTablet && width > height ? styles.startAligned : styles.endAligned;
   const label = t(isLocating ? 'map:location.pending' : 'position.add');
   const buttonProps = { icon: 'map-marker-plus-outline', label, disabled: isLocating, onPress };
   return isShort ? (
-    <IconButton variant="floating" style={styles.endAligned} {...buttonProps} />
+    <IconButton variant="floating" style={alignment} {...buttonProps} />
   ) : (
     <Chip isRaised {...buttonProps} />
   );
@@ -76,5 +78,6 @@ export function ToolOptions({ location, onAddPositionVertex }) {
 
 const styles = StyleSheet.create({
   row: { width: '100%', justifyContent: 'center', pointerEvents: 'box-none' },
+  startAligned: { marginLeft: SPACE.sm, marginRight: 'auto' },
   endAligned: { marginLeft: 'auto', marginRight: SPACE.sm },
 });

@@ -14,21 +14,31 @@ import { DraftNotice } from '../../zoneEditor/components/DraftNotice';
 const MIN_HEIGHT_FOR_ICON = 720;
 
 /** The zone list's empty state. It takes EmptyState's `message` and `action`. */
-export function NoZones(emptyStateProps) {
+export function NoZones({ message, action }) {
   const { t } = useTranslation('zones');
   const navigation = useNavigation();
-  const { isTablet, height } = useLayout();
+  const { isTablet, isShort, height } = useLayout();
+  const isCompact = isTablet ? isShort : height < MIN_HEIGHT_FOR_ICON;
   return (
     <ScrollContent>
       <DraftNotice />
       <RunningBanners />
       <View style={styles.center}>
-        {!isTablet && height < MIN_HEIGHT_FOR_ICON ? (
-          <AppText variant="bodyStrong" align="center">
-            {t('empty.title')}
-          </AppText>
+        {isCompact ? (
+          <View style={styles.compact}>
+            <AppText variant="bodyStrong" align="center">
+              {t('empty.title')}
+            </AppText>
+            {action && <ActionButton {...action} />}
+          </View>
         ) : (
-          <EmptyState icon="vector-polygon" title={t('empty.title')} style={styles.emptyState} {...emptyStateProps} />
+          <EmptyState
+            icon="vector-polygon"
+            title={t('empty.title')}
+            message={message}
+            action={action}
+            style={styles.emptyState}
+          />
         )}
         <ActionButton variant="link" label={t('empty.import')} onPress={() => navigation.navigate('BoundaryImport')} />
       </View>
@@ -38,5 +48,6 @@ export function NoZones(emptyStateProps) {
 
 const styles = StyleSheet.create({
   center: { flexGrow: 1, justifyContent: 'center' },
+  compact: { gap: SPACE.md },
   emptyState: { flexGrow: 0, paddingVertical: SPACE.xs },
 });
