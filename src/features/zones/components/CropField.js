@@ -8,16 +8,16 @@ import { useCrops } from '../hooks/useCrops';
 
 const MAX_SUGGESTION_COUNT = 12;
 
-/** Edits the string field `name` of the Formik object `form`, and suggests the farm's crops that match it. */
-export function CropField({ form, name = 'crop', ...fieldProps }) {
+/** Edits the field `crop` of the Formik object `form`, and suggests the farm's crops that match it. */
+export function CropField({ form, ...fieldProps }) {
   const { t } = useTranslation('zones');
   const { data: crops = [] } = useCrops();
-  const text = form.values[name];
+  const text = form.values.crop;
   const suggestions = crops.filter((crop) => crop !== text && matchesSearch(crop, text));
 
   return (
     <View style={styles.container}>
-      <FormTextField form={form} name={name} label={t('crop')} isOptional autoCapitalize="sentences" {...fieldProps} />
+      <FormTextField form={form} name="crop" label={t('crop')} isOptional autoCapitalize="sentences" {...fieldProps} />
       {suggestions.length > 0 && (
         <ScrollView
           horizontal
@@ -26,7 +26,7 @@ export function CropField({ form, name = 'crop', ...fieldProps }) {
           contentContainerStyle={styles.container}
         >
           {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((crop) => (
-            <Chip key={crop} label={crop} onPress={() => form.setFieldValue(name, crop)} />
+            <Chip key={crop} label={crop} onPress={() => form.setFieldValue('crop', crop)} />
           ))}
         </ScrollView>
       )}
