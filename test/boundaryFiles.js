@@ -36,15 +36,21 @@ export function encodeArchive(entries) {
 }
 
 /** Encodes a .shp file with one polygon for each closed, clockwise array of `[x, y]`. */
-export function encodeShp(polygons) {
-  const records = polygons.map((points, index) => {
-    const record = Buffer.alloc(56 + 16 * points.length);
+export const encodeShp = (rings) => encodeMultiRingShp(rings.map((ring) => [ring]));
+
+/** Encodes a .shp file with one polygon record for each array of rings. */
+export function encodeMultiRingShp(polygons) {
+  const records = polygons.map((rings, index) => {
+    const points = rings.flat();
+    const pointsOffset = 52 + 4 * rings.length;
+    const record = Buffer.alloc(pointsOffset + 16 * points.length);
     record.writeInt32BE(index + 1, 0);
     record.writeInt32BE((record.length - 8) / 2, 4);
     record.writeInt32LE(SHP_POLYGON_TYPE, 8);
-    record.writeInt32LE(1, 44);
+    record.writeInt32LE(rings.length, 44);
     record.writeInt32LE(points.length, 48);
-    points.flat().forEach((value, valueIndex) => record.writeDoubleLE(value, 56 + 8 * valueIndex));
+    rings.forEach((_, ringIndex) => record.writeInt32LE(rings.slice(0, ringIndex).flat().length, 52 + 4 * ringIndex));
+    points.flat().forEach((value, valueIndex) => record.writeDoubleLE(value, pointsOffset + 8 * valueIndex));
     return record;
   });
   const file = Buffer.concat([Buffer.alloc(100), ...records]);

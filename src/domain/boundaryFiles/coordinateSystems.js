@@ -13,7 +13,7 @@ function findGda2020Definition(epsgCode) {
 /** Returns the proj4 definition for a GeoJSON `crs` member, or null for WGS84 longitude and latitude. */
 export function findCrsDefinition(crs) {
   const crsName = String(crs?.properties?.name ?? crs?.properties?.code ?? crs);
-  if (!crs || /(CRS:?84|\b4326)$/i.test(crsName)) {
+  if (!crs || /(CRS:?84h?|\b4326|\b4979)$/i.test(crsName)) {
     return null;
   }
   const epsgCode = Number(/\d+$/.exec(crsName)?.[0]);

@@ -9,7 +9,7 @@ import { loadReprojection } from './libraries';
  */
 
 // A path that was walked with a GPS, or drawn by hand, never ends exactly at its start.
-const MAX_CLOSING_GAP_M = 5;
+export const MAX_CLOSING_GAP_M = 5;
 
 const INVALID_VERTEX = { lat: NaN, lng: NaN };
 

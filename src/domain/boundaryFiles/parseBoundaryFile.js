@@ -9,6 +9,7 @@ import { readGeoJson } from './readGeoJson';
 import { readKml } from './readKml';
 import { separateHoles } from './separateHoles';
 import { simplifyShape } from './simplifyShape';
+import { trimOvershoot } from './trimOvershoot';
 
 // Matches the last known extension, because mail and browsers append to a name: "farm.kml.xml", "farm.kmz (1)".
 const EXTENSION_PATTERN = /^.*\.(geojson|json|kml|kmz|zip|shp|shx|dbf|prj)\b/;
@@ -42,7 +43,10 @@ function readLayers(fileName, bytes) {
 }
 
 function repairShape({ boundary, holes }) {
-  const shape = simplifyShape({ boundary, holes: holes.filter((hole) => hole.length >= MIN_VERTEX_COUNT) });
+  const shape = simplifyShape({
+    boundary: trimOvershoot(boundary),
+    holes: holes.filter((hole) => hole.length >= MIN_VERTEX_COUNT),
+  });
   const errors = validateShape(shape);
   if (!HOLE_CONTACT_CODES.includes(errors.holes?.code)) {
     return { shape, errors };

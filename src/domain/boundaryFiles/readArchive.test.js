@@ -7,11 +7,12 @@ import {
   encodeArchive,
   encodeDbf,
   encodeGeoJson,
+  encodeMultiRingShp,
   encodeShp,
   encodeText,
   WGS84_PRJ,
 } from '../../../test/boundaryFiles';
-import { buildSquare } from '../../../test/shapes';
+import { buildRing, buildSquare } from '../../../test/shapes';
 import { calculateDistanceM } from '../geometry/pivot';
 import { MAX_UNPACKED_BYTES } from '../limits';
 import { parseBoundaryFile } from './parseBoundaryFile';
@@ -29,6 +30,8 @@ const DUTCH_GRID_PRJ =
 const NAD27_PRJ =
   'GEOGCS["GCS_North_American_1927",DATUM["D_North_American_1927",SPHEROID["Clarke_1866",6378206.4,294.9786982]],' +
   'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
+
+const GREEK_PRJ = WGS84_PRJ.replace('D_WGS_1984', 'D_GGRS_1987');
 
 const buildKml = (name) => buildKmlDocument(buildPlacemark(name, buildSquare()));
 const parseArchive = (entries) => parseBoundaryFile('farm.zip', encodeArchive(entries));
@@ -70,8 +73,34 @@ test.each([
   ['the .cpg UTF-8', { 'farm.dbf': encodeDbf(['Peña']), 'farm.cpg': 'UTF-8\r\n' }],
   ['the .cpg 1252', { 'farm.dbf': encodeDbf(['Peña'], 'latin1'), 'farm.cpg': '1252' }],
   ['no .cpg', { 'farm.dbf': encodeDbf(['Peña'], 'latin1') }],
+  ['UTF-8 and no .cpg', { 'farm.dbf': encodeDbf(['Peña']) }],
+  ['the .cpg System', { 'farm.dbf': encodeDbf(['Peña'], 'latin1'), 'farm.cpg': 'System' }],
 ])('a shapefile with %s keeps its accents', async (_, entries) => {
   expect(await parseNames({ ...SHAPEFILE, ...entries })).toEqual(['Peña']);
+});
+
+test('the .cpg 88592 means ISO-8859-2', async () => {
+  const entries = { 'farm.dbf': encodeDbf(['\xA3\xB1ka'], 'latin1'), 'farm.cpg': '88592' };
+  expect(await parseNames({ ...SHAPEFILE, ...entries })).toEqual(['Łąka']);
+});
+
+test('a record that the .dbf marks as deleted is ignored', async () => {
+  const dbf = encodeDbf(['Old', 'North']);
+  dbf.write('*', dbf.indexOf('Old') - 1);
+  const shp = encodeShp([buildSquare(), buildSquare({ x: 5 })].map(buildPositions));
+  expect(await parseNames({ ...SHAPEFILE, 'farm.shp': shp, 'farm.dbf': dbf })).toEqual(['North']);
+});
+
+test.each([
+  ['a counterclockwise part', [['0,0 0,4 4,4 4,0'], ['6,0 8,0 8,2']]],
+  ['a clockwise hole', [['0,0 0,4 4,4 4,0', '1,1 1,2 2,2']]],
+  ['a hole inside the bounds of two parts', [['0,12 12,12 12,0', '7,7 8,7 8,8'], ['0,0 0,10 10,0']]],
+  ['a hole that touches the boundary', [['0,0 0,4 4,4 4,0', '4,4 2,3 3,2']]],
+  ['an island in a hole', [['0,0 0,9 9,9 9,0', '1,1 8,1 8,8 1,8'], ['3,3 3,5 5,5']]],
+])('the rings of a record with %s are grouped by containment', async (_, parts) => {
+  const shp = encodeMultiRingShp([parts.flat().map((points) => buildPositions(buildRing(points)))]);
+  const { parcels } = await parseArchive({ ...SHAPEFILE, 'farm.shp': shp });
+  expect(parcels.map(({ holes }) => 1 + holes.length)).toEqual(parts.map((rings) => rings.length));
 });
 
 test('the origin of the Dutch grid is shifted to its WGS84 position', async () => {
@@ -91,6 +120,7 @@ test.each([
   ['no .prj', 'missingPrj', { 'farm.shp': SHP }],
   ['an unreadable .prj', 'unsupportedCoordinateSystem', { ...SHAPEFILE, 'farm.prj': 'Local grid' }],
   ['a datum whose shift is unknown', 'unsupportedCoordinateSystem', { ...SHAPEFILE, 'farm.prj': NAD27_PRJ }],
+  ["a shifted datum on WGS84's ellipsoid", 'unsupportedCoordinateSystem', { ...SHAPEFILE, 'farm.prj': GREEK_PRJ }],
   ['a truncated .shp', 'damagedFile', { ...SHAPEFILE, 'farm.shp': SHP.subarray(0, -16) }],
   ['no boundary file', 'emptyArchive', { 'readme.txt': 'Fields' }],
 ])('an archive with %s is refused with %s', async (_, code, entries) => {

@@ -40,6 +40,7 @@ test.each([
   ['a closed and an open path', { type: 'MultiLineString', coordinates: [POSITIONS, POSITIONS.slice(1)] }],
   ['a geometry collection', { type: 'GeometryCollection', geometries: [buildPolygon(POSITIONS)] }],
   ['the crs CRS84', { ...buildPolygon(POSITIONS), crs: { properties: { name: 'urn:ogc:def:crs:OGC:1.3:CRS84' } } }],
+  ['the 3D crs EPSG:4979', { ...buildPolygon(POSITIONS), crs: { properties: { name: 'EPSG:4979' } } }],
 ])('GeoJSON with %s gives the same boundary', async (_, geoJson) => {
   expect((await parseGeoJson(geoJson)).parcels).toMatchObject([{ boundary: BOUNDARY }]);
 });
@@ -51,6 +52,11 @@ test('a byte order mark is ignored', async () => {
 test('a path that ends 2 m from its start is a parcel', async () => {
   const coordinates = buildPositions(buildRing('0,0 4,0 4,4 0,4 0,0.02')).slice(0, -1);
   expect((await parseGeoJson({ type: 'LineString', coordinates })).parcels).toHaveLength(1);
+});
+
+test('a path that crosses its first edge and ends 2 m from its start is trimmed', async () => {
+  const coordinates = buildPositions(buildRing('0,0 4,0 4,4 0,4 0.01,-0.02')).slice(0, -1);
+  expect((await parseGeoJson({ type: 'LineString', coordinates })).parcels).toMatchObject([{ boundary: BOUNDARY }]);
 });
 
 test('each part of a MultiPolygon is a parcel with the name of its feature', async () => {
@@ -72,6 +78,11 @@ test.each([
 ])('the false origin of the crs %s is reprojected', async (crsName, point, lat, lng) => {
   const { parcels } = await parseGeoJson(buildProjectedTriangle(point, crsName));
   expect(parcels[0].boundary[0]).toEqual({ lat: expect.closeTo(lat, 6), lng: expect.closeTo(lng, 6) });
+});
+
+test("a southing in South Africa's Lo19 grid is in the southern hemisphere", async () => {
+  const { parcels } = await parseGeoJson(buildProjectedTriangle([20_000, 3_750_000], 'EPSG:2048'));
+  expect(parcels[0].boundary[0]).toEqual({ lat: expect.closeTo(-33.88, 2), lng: expect.closeTo(18.78, 2) });
 });
 
 test.each([

@@ -14,3 +14,16 @@ export function isInsideRing(vertex, ring) {
   });
   return crossedEdges.length % 2 === 1;
 }
+
+/** The same test for `[x, y]` points. isInsideRing runs on each drag step, where converting its ring would be slow. */
+export function isInsidePlanarRing([x, y], points) {
+  const crossedEdges = points.filter((start, index) => {
+    const end = points[(index + 1) % points.length];
+    if (start[1] > y === end[1] > y) {
+      return false;
+    }
+    const side = orient2d(start[0], start[1], end[0], end[1], x, y);
+    return end[1] > start[1] ? side < 0 : side > 0;
+  });
+  return crossedEdges.length % 2 === 1;
+}
