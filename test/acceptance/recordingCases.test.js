@@ -12,6 +12,13 @@ function waitForRevisionCount({ api }, revisionCount) {
   return waitFor(() => expect(getRevisions()).toHaveLength(revisionCount));
 }
 
+async function saveEventWithNewNotes() {
+  await editLoggedEvent();
+  await pressButton(/^Notes/);
+  await enterText('Notes on this event', 'Checked');
+  await pressButton('Save event');
+}
+
 afterEach(() => {
   Settings.defaultZone = 'system';
 });
@@ -42,8 +49,7 @@ describe('on a Swedish device', () => {
     await openEventEditor();
     await enterText('Duration', '1.5');
     await pressButton('Save event');
-    await editLoggedEvent();
-    await pressButton('Save event');
+    await saveEventWithNewNotes();
 
     await waitForRevisionCount(app, 2);
     await expectServerEvent(app, { durationH: 1.5, volumeM3: 150 });
@@ -106,8 +112,7 @@ describe('an event at 06:00 on 1 July in Brisbane, saved again on a device in Lo
       locale: { timeZone: 'America/Los_Angeles' },
       now: '2026-07-10T00:00:00.000Z',
     });
-    await editLoggedEvent();
-    await pressButton('Save event');
+    await saveEventWithNewNotes();
     await waitForRevisionCount(app, 1);
   });
 

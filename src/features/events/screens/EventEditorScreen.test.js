@@ -5,6 +5,8 @@ import { editLoggedEvent, expectServerEvent, openEventEditor } from '../../../..
 import { NOW, renderApp } from '../../../../test/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../../test/userActions';
 
+const SYNC_DELAY_MS = 2000;
+
 const renderFarm = (options) => renderApp({ records: buildRecordingFarm(options) });
 
 async function enterThreeHours() {
@@ -181,5 +183,68 @@ describe('a saved event whose pump has been re-rated', () => {
     await pressButton('Delete');
 
     await expectServerEvent(app, { deleted: true });
+  });
+});
+
+test('Save without an edit adds no version to the history', async () => {
+  const { api } = await renderFarm({ event: {} });
+  const expectedEvents = api.getRecords('irrigationEvent');
+  await editLoggedEvent();
+
+  await pressButton('Save event');
+  await act(() => jest.advanceTimersByTimeAsync(SYNC_DELAY_MS));
+
+  expect(api.getRecords('irrigationEvent')).toEqual(expectedEvents);
+});
+
+test('Save without an edit sends a rejected event again', async () => {
+  const app = await renderFarm();
+  app.api.rejectRecords(() => [{ field: 'end', code: 'in_future', message: '' }]);
+  await enterThreeHours();
+  await pressButton('Save event');
+  await act(() => jest.advanceTimersByTimeAsync(SYNC_DELAY_MS));
+  await screen.findByText('1 not accepted');
+  app.api.rejectRecords(() => null);
+
+  await editLoggedEvent();
+  await pressButton('Save event');
+
+  await expectServerEvent(app, { volumeM3: 300 });
+});
+
+describe('notes that are saved after another device has changed the event', () => {
+  async function saveNotesAfterPull(pulledFields) {
+    const app = await renderFarm({ event: {} });
+    const [event] = app.api.getRecords('irrigationEvent');
+    await editLoggedEvent();
+    await pressButton(/^Notes/);
+    await enterText('Notes on this event', 'Leak');
+    await act(async () => {
+      app.api.putRecords({ irrigationEvent: [{ ...event, ...pulledFields, updatedAt: NOW }] });
+      await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
+    });
+    await pressButton('Save event');
+    await expectServerEvent(app, { notes: 'Leak' });
+    return app;
+  }
+
+  test("keep that device's volume", async () => {
+    const app = await saveNotesAfterPull({ volumeM3: 280, volumeSource: 'meter' });
+
+    await expectServerEvent(app, { volumeM3: 280 });
+  });
+
+  test("return to that device's version on Undo", async () => {
+    const app = await saveNotesAfterPull({ volumeM3: 280, volumeSource: 'meter' });
+
+    await pressButton('Undo');
+
+    await expectServerEvent(app, { notes: '', volumeM3: 280 });
+  });
+
+  test('restore an event that it deleted', async () => {
+    const app = await saveNotesAfterPull({ deleted: true });
+
+    await expectServerEvent(app, { deleted: false });
   });
 });
