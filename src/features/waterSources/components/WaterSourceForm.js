@@ -5,6 +5,7 @@ import { ActionButton } from '../../../components/common/ActionButton';
 import { FieldError } from '../../../components/common/Field';
 import { FormPage } from '../../../components/common/FormPage';
 import { FormTextField } from '../../../components/common/FormTextField';
+import { applyEdits } from '../../../domain/applyEdits';
 import { getSeasonStartYear } from '../../../domain/seasons';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useCloseEditor } from '../../../hooks/useCloseEditor';
@@ -28,10 +29,12 @@ export function WaterSourceForm({ waterSourceId, waterSources, pumps, title, onC
   const { showSuccess } = useToast();
   const waterSource = waterSources.find((source) => source.id === waterSourceId);
   const [id] = useState(() => waterSourceId ?? randomUUID());
-  const [initialValues] = useState(() => {
-    const seasonStartYear = getSeasonStartYear({ instant: new Date().toISOString(), seasonStartMonth, timeZone });
-    return buildFormValues({ waterSource, pumps, seasonStartYear, decimalSeparator });
-  });
+  const [seasonStartYear] = useState(() =>
+    getSeasonStartYear({ instant: new Date().toISOString(), seasonStartMonth, timeZone }),
+  );
+  const storedValues = buildFormValues({ waterSource, pumps, seasonStartYear, decimalSeparator });
+  // A pull may change the stored records while the form is open. Edits are relative to this copy.
+  const [initialValues] = useState(storedValues);
 
   const save = useDatabaseMutation(saveWaterSource);
   const form = useFormik({
@@ -42,7 +45,8 @@ export function WaterSourceForm({ waterSourceId, waterSources, pumps, title, onC
   const closeEditor = useCloseEditor(form.dirty);
   const confirmDeletion = useWaterSourceDeletion(closeEditor);
 
-  function submitValues(values) {
+  function submitValues(formValues) {
+    const values = waterSource ? applyEdits(storedValues, formValues, initialValues) : formValues;
     const input = { waterSource: { id, ...parseFormValues(values, decimalSeparator) }, pumpIds: values.pumpIds };
     save.mutate(input, {
       onSuccess({ name }) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildWaterSource, buildZone } from '../../../../test/builders';
 import { openReports } from '../../../../test/reportActions';
 import { buildReportRecords } from '../../../../test/reportRecords';
@@ -59,4 +59,21 @@ test('a water source with events cannot be deleted', async () => {
   await pressDelete(waterSource, [{ waterSourceId: waterSource.id }]);
 
   expect(await screen.findByText('River licence cannot be deleted')).toBeVisible();
+});
+
+test('a rename keeps an allocation that was pulled while the editor was open', async () => {
+  const waterSource = buildWaterSource();
+  const allocations = [{ seasonStartYear: 2026, volumeM3: 5000 }];
+  const { api } = await openReports({ records: { waterSource: [waterSource] } });
+  await pressButton(/^River licence/);
+  await pressButton('Edit River licence');
+  await enterText('Name', 'Bore');
+  await act(async () => {
+    api.putRecords({ waterSource: [{ ...waterSource, allocations, updatedAt: '2026-01-19T00:00:00.000Z' }] });
+    await jest.advanceTimersByTimeAsync(2000);
+  });
+
+  await pressButton('Save water source');
+
+  await waitFor(() => expect(api.getRecords('waterSource')).toMatchObject([{ name: 'Bore', allocations }]));
 });
