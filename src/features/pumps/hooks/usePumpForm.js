@@ -45,7 +45,9 @@ export function usePumpForm({ pumpId, presetZoneId, pumps, assignedZoneIds }) {
   async function writePump(transaction, values) {
     const record = applyEdits(storedPump, parsePumpValues(values, initialPump, format), initialPump);
     const pump = await savePump(transaction, { ...record, id, status });
-    await saveAssignments(transaction, listChangedAssignments(id, initialZoneIds, values.zoneIds));
+    // A pump that another device has deleted meanwhile has lost its assignments.
+    const previousZoneIds = storedPump ? initialZoneIds : [];
+    await saveAssignments(transaction, listChangedAssignments(id, previousZoneIds, values.zoneIds));
     return pump;
   }
 

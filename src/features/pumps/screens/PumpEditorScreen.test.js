@@ -126,3 +126,18 @@ test('a rename keeps a flow rate that was pulled while the editor was open', asy
 
   await waitFor(() => expect(api.getRecords('pump')).toMatchObject([{ name: 'Bore Pump', flowRateM3h: 80 }]));
 });
+
+test('a pump that another device deleted while the editor was open is saved with its zones', async () => {
+  const zonePump = buildZonePump({ zoneId: zone.id, pumpId: pump.id });
+  const { api } = await openStoredPump({ zone: [zone], zonePump: [zonePump] });
+  await enterText('Pump name', 'Bore Pump');
+  await act(async () => {
+    const deletion = { deleted: true, updatedAt: '2026-01-19T00:00:00.000Z' };
+    api.putRecords({ pump: [{ ...pump, ...deletion }], zonePump: [{ ...zonePump, ...deletion }] });
+    await jest.advanceTimersByTimeAsync(2000);
+  });
+
+  await pressButton('Save pump');
+
+  await waitFor(() => expect(api.getRecords('zonePump')).toMatchObject([{ deleted: false }]));
+});
