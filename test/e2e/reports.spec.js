@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { buildZone } from '../builders';
+import { buildWaterSource, buildZone } from '../builders';
 import { buildReportRecords, buildTwoZoneRecords, TWO_ZONE_CSV_LINES } from '../reportRecords';
 import { createAccount, expect, PHONE, test } from './support/fixtures';
 
@@ -59,4 +59,20 @@ test('a crop row opens only its events in the Log', async ({ openDevice }) => {
 
   await expect(page.getByRole('tab', { name: 'Log', selected: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /Block/ })).toHaveText([/South Block/]);
+});
+
+test("a statement card's longest heading stands clear of the next one", async ({ openDevice }) => {
+  const waterSource = buildWaterSource({ allocations: [{ seasonStartYear: 2026, volumeM3: 5000 }] });
+  const page = await openJanuaryReport(openDevice, { ...buildTwoZoneRecords(), waterSource: [waterSource] }, PHONE);
+
+  await page.getByRole('button', { name: 'Export' }).click();
+  await page.getByRole('button', { name: 'Water statement' }).click();
+
+  const heading = page.getByText('Running total (m³)').first();
+  const gapWidth = await heading.evaluate((element) => {
+    const textRange = new Range();
+    textRange.selectNodeContents(element);
+    return element.parentElement.getBoundingClientRect().right - textRange.getBoundingClientRect().right;
+  });
+  expect(gapWidth).toBeGreaterThanOrEqual(8);
 });

@@ -1,6 +1,7 @@
 import { SIZE, SPACE } from '../../constants/metrics';
 
 export const ROW_PADDING = 6;
+export const CARD_FIGURE_GAP = SPACE.sm;
 
 const MIN_NAME_WIDTH = 116;
 const NAME_LINE_COUNT = 3;
@@ -9,7 +10,7 @@ const NAME_LINE_COUNT = 3;
 const DIGIT_WIDTH = 9.2;
 const SEPARATOR_WIDTH = 4.5;
 const HEADING_LETTER_WIDTH = 6.6;
-const CAPTION_LETTER_WIDTH = 5.8;
+const CAPTION_LETTER_WIDTH = 6.2;
 
 function estimateFigureWidth(text) {
   const separatorCount = text.split(/[.,\s]/).length - 1;
@@ -30,7 +31,7 @@ export function estimateFiguresPerLine({ columns, rows }, width, fontScale) {
   const textWidths = columns.map(({ id, heading }, index) =>
     id === 'volumeM3' ? 0 : Math.max(figureWidths[index], heading.length * CAPTION_LETTER_WIDTH),
   );
-  return Math.max(1, Math.floor(width / (Math.max(...textWidths) * fontScale + SPACE.xs)));
+  return Math.max(1, Math.floor((width + CARD_FIGURE_GAP) / (Math.max(...textWidths) * fontScale + CARD_FIGURE_GAP)));
 }
 
 /**

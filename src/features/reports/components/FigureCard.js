@@ -3,6 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Surface } from '../../../components/common/Surface';
 import { SPACE } from '../../../constants/metrics';
 import { PALETTE } from '../../../constants/palette';
+import { CARD_FIGURE_GAP } from '../tableLayout';
 
 const MIN_LINE_COUNT = 2;
 
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
   name: { flexShrink: 1 },
   volume: { flexGrow: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginRight: -SPACE.xs },
-  figure: { paddingRight: SPACE.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, marginRight: -CARD_FIGURE_GAP },
+  figure: { paddingRight: CARD_FIGURE_GAP },
 });
