@@ -12,10 +12,6 @@ const formatDayStart = (dateTime) => dateTime.startOf('day').toUTC().toISO();
 
 const createRange = (start, end) => ({ start: formatDayStart(start), end: formatDayStart(end) });
 
-export function getDayStart(instant, timeZone) {
-  return formatDayStart(getLocalDay(instant, timeZone));
-}
-
 /** Returns the range from the day of the instant `firstDay` to the day of the instant `lastDay`, both included. */
 function createDayRange({ firstDay, lastDay }, timeZone) {
   return createRange(getLocalDay(firstDay, timeZone), getLocalDay(lastDay, timeZone).plus({ days: 1 }));

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getDayStart } from '../../../domain/reports/ranges';
+import { getDayStart } from '../../../domain/eventDays';
 import { useFarm } from '../../../hooks/useFarm';
 import { useNow } from '../../../hooks/useNow';
 

@@ -3,10 +3,8 @@ import { useDatabase } from '../../../hooks/useDatabase';
 import { useDatabaseMutation } from '../../../hooks/useDatabaseMutation';
 import { useDialog } from '../../../hooks/useDialog';
 import { useToast } from '../../../hooks/useToast';
-import { ConflictError } from '../../../services/database/ConflictError';
+import { isConflictError } from '../../../services/database/ConflictError';
 import { deleteWaterSource, hasWaterSourceEvents } from '../../../services/database/waterSourceRepository';
-
-const isConflict = (error) => error instanceof ConflictError;
 
 /** Returns a function that deletes a water source after a confirmation, or says why it cannot. */
 export function useWaterSourceDeletion(onDeleted) {
@@ -19,8 +17,8 @@ export function useWaterSourceDeletion(onDeleted) {
     showMessage({ title: t('delete.blockedTitle', { name }), message: t('delete.blockedMessage') });
 
   const deletion = useDatabaseMutation((transaction, { id }) => deleteWaterSource(transaction, id), {
-    isExpectedError: isConflict,
-    onError: (error, waterSource) => isConflict(error) && explainRefusal(waterSource),
+    isExpectedError: isConflictError,
+    onError: (error, waterSource) => isConflictError(error) && explainRefusal(waterSource),
     onSuccess(_, { name }) {
       showSuccess(t('delete.deleted', { name }));
       onDeleted();
