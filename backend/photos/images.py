@@ -1,6 +1,6 @@
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from rest_framework.exceptions import ValidationError
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -11,8 +11,6 @@ JPEG_QUALITY = 85
 def convert_to_jpeg(content: bytes, *, max_side_pixels: int) -> bytes:
     """Decode `content`, and return it as an upright JPEG that holds no metadata."""
     image = _decode_image(content, max_side_pixels)
-    # Pillow would copy the comment from `info` to the new file.
-    image.info.clear()
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
@@ -24,7 +22,7 @@ def _decode_image(content: bytes, max_side_pixels: int) -> Image.Image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
             image.thumbnail((max_side_pixels, max_side_pixels))
-            return ImageOps.exif_transpose(image).convert("RGB")
+            return _copy_upright_pixels(image)
     except Image.DecompressionBombError as error:
         message = f"The image has more than {MAX_PIXEL_COUNT:,} pixels."
         raise ValidationError(message, code="too_many_pixels") from error
@@ -32,3 +30,14 @@ def _decode_image(content: bytes, max_side_pixels: int) -> Image.Image:
         # Pillow's decoders report damaged data with many unrelated exception types.
         message = f"The body is not a complete image in one of {', '.join(ACCEPTED_FORMATS)}."
         raise ValidationError(message, code="invalid_image") from error
+
+
+def _copy_upright_pixels(source: Image.Image) -> Image.Image:
+    """Draw `source` on a new white image, which leaves its transparency and metadata behind."""
+    pixels = source.convert("RGBA")
+    image = Image.new("RGB", source.size, "white")
+    image.paste(pixels, mask=pixels)
+    # exif_transpose(source) would rewrite every tag, and raise on one of the wrong type.
+    image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image

@@ -1,9 +1,10 @@
+import struct
 from unittest.mock import patch
 
 import pytest
 from django.db import transaction
 from kombu.exceptions import OperationalError
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from photos.tasks import create_thumbnail
 from testing.assertions import assert_error
@@ -42,6 +43,25 @@ def test_applies_exif_orientation(device):
     response = upload_and_download(device, build_image((64, 48), exif=exif))
 
     assert open_image(response).size == (48, 64)
+
+
+def test_rotates_image_whose_exif_has_tag_of_wrong_type(device):
+    entries = [
+        struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6),
+        struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72"),
+    ]
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(entries))
+    exif = header + b"".join(entries) + bytes(4)
+
+    response = upload_and_download(device, build_image((64, 48), exif=exif))
+
+    assert open_image(response).size == (48, 64)
+
+
+def test_fills_transparent_pixels_with_white(device):
+    response = upload_and_download(device, build_image(image_format="PNG", mode="RGBA"))
+
+    assert open_image(response).getpixel((0, 0)) == (255, 255, 255)
 
 
 def test_limits_longest_side(device):
