@@ -104,3 +104,12 @@ async def test_closes_without_authentication_in_time(monkeypatch):
 
     await assert_closed_as_unauthorized(socket)
     await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+
+async def test_refuses_unknown_path():
+    socket = WebsocketCommunicator(application, "/sync/socket/")
+
+    is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
+
+    assert not is_connected
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)
