@@ -6,6 +6,12 @@ from typing import Any
 class RedactingFormatter(logging.Formatter):
     """Logs an exception's stack and type without its message, which can quote farm data."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Celery logs a failed or retried task with the exception's repr() as the argument `exc`.
+        if isinstance(record.args, dict) and "exc" in record.args:
+            record.args = {**record.args, "exc": str(record.args["exc"]).partition("(")[0]}
+        return super().format(record)
+
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         exception_type, exception, stack = exc_info
         if exception is None:
