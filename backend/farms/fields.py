@@ -10,6 +10,9 @@ from common.fields import MAX_SAFE_INTEGER, format_instant
 from farms.limits import FUTURE_TOLERANCE, MAX_NAME_LENGTH, MAX_NOTES_LENGTH
 from farms.names import normalize_name
 
+# zoneinfo lists these, but JavaScript's Intl throws on them.
+UNSUPPORTED_TIME_ZONES = {"Factory", "localtime"}
+
 
 class NameField(serializers.CharField):
     """A name or a label, normalized before its length is checked."""
@@ -61,4 +64,4 @@ def validate_not_in_future(instant: datetime, *, field: str) -> None:
 
 @cache
 def _load_time_zone_names() -> frozenset[str]:
-    return frozenset(name.lower() for name in available_timezones())
+    return frozenset(name.lower() for name in available_timezones() - UNSUPPORTED_TIME_ZONES)

@@ -59,3 +59,10 @@ def test_zone_pump_id_must_be_derived_from_its_parents(device, zone, pump):
     [result] = device.push(build_change("zonePump", zoneId=zone["id"], pumpId=pump["id"]))
 
     assert list_error_codes(result) == [("id", "invalid")]
+
+
+@pytest.mark.parametrize("time_zone", ["Factory", "localtime"])
+def test_rejects_time_zone_that_only_the_server_knows(device, time_zone):
+    [result] = device.push(build_change("farm", id=device.farm_id, timeZone=time_zone))
+
+    assert list_error_codes(result) == [("timeZone", "invalid")]
