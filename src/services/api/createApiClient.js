@@ -3,6 +3,11 @@ import { ApiError, NetworkError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
+// A captive portal or a proxy can respond with status 200 to a request that never reached the server.
+function isInterceptedResponse({ status, headers }, data) {
+  return status !== 204 && (data === undefined || Boolean(headers.get('Content-Type')?.startsWith('text/')));
+}
+
 export function createApiClient({ apiUrl, fetch }) {
   /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
   const client = createClient({ baseUrl: apiUrl, fetch });
@@ -36,6 +41,9 @@ export function createApiClient({ apiUrl, fetch }) {
     const { data, error, response } = await sendWithTimeout(method, path, options);
     if (!response.ok) {
       throw new ApiError(response.status, error?.errors);
+    }
+    if (isInterceptedResponse(response, data)) {
+      throw new NetworkError(new Error(`A response with status ${response.status} has a text body or none.`));
     }
     return data;
   }

@@ -1,4 +1,5 @@
 import { createFakeApi } from '../../../test/fakes/fakeApi';
+import { downloadPhoto, uploadPhoto } from '../photos/photoRequests';
 import { createApiClient } from './createApiClient';
 import { NetworkError } from './errors';
 
@@ -24,6 +25,17 @@ test("a proxy's HTML error page throws an ApiError without errors", async () => 
 test("a captive portal's HTML page with status 200 throws a NetworkError", async () => {
   const client = createClient(async () => new Response('<h1>Accept the terms</h1>'));
   await expect(client.sendRequest('GET', '/health')).rejects.toThrow(NetworkError);
+});
+
+test("a captive portal's HTML page is not returned as a photo's bytes", async () => {
+  const headers = { 'Content-Type': 'text/html' };
+  const client = createClient(async () => new Response('<h1>Accept the terms</h1>', { headers }));
+  await expect(downloadPhoto(client, 'photo-id', { isThumbnail: true })).rejects.toThrow(NetworkError);
+});
+
+test("a proxy's empty response with status 200 does not confirm an upload", async () => {
+  const client = createClient(async () => new Response(null));
+  await expect(uploadPhoto(client, 'photo-id', new Uint8Array(1))).rejects.toThrow(NetworkError);
 });
 
 test('a response that takes longer than timeoutMs throws a NetworkError', async () => {
