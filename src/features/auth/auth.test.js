@@ -75,6 +75,14 @@ describe('Sign up', () => {
     await submitCredentials('Create account');
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
   });
+
+  test('returns to Sign in with the typed address', async () => {
+    await renderSignedOutApp();
+    await pressButton('Sign up');
+    await enterText('E-mail', CREDENTIALS.email);
+    await pressButton('Sign in');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(CREDENTIALS.email);
+  });
 });
 
 describe('Password reset', () => {

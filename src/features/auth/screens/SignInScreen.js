@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../components/EmailField';
 import { ForgotPasswordLink } from '../components/ForgotPasswordLink';
@@ -8,11 +8,19 @@ import { WelcomePage } from '../components/WelcomePage';
 import { useCredentialsForm } from '../hooks/useCredentialsForm';
 import { useSession } from '../hooks/useSession';
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { signIn } = useSession();
   const form = useCredentialsForm({ email: '', password: '' }, signIn);
   const passwordRef = useRef(null);
+  const { setFieldValue } = form;
+
+  // Sign up returns to this screen with the address that was typed there.
+  useEffect(() => {
+    if (route.params) {
+      setFieldValue('email', route.params.email);
+    }
+  }, [route.params, setFieldValue]);
 
   return (
     <WelcomePage

@@ -17,7 +17,7 @@ export function SignUpScreen({ navigation, route }) {
     <WelcomePage
       subtitle={t('signUp.intro')}
       prompt={t('signUp.signInPrompt')}
-      link={{ label: t('signIn.action'), onPress: () => navigation.goBack() }}
+      link={{ label: t('signIn.action'), onPress: () => navigation.popTo('SignIn', { email: form.values.email }) }}
     >
       <EmailField form={form} enterKeyHint="next" onSubmitEditing={() => passwordRef.current.focus()} />
       <PasswordField isNew ref={passwordRef} form={form} enterKeyHint="go" onSubmitEditing={form.submitForm} />
