@@ -21,8 +21,10 @@ def _decode_image(content: bytes, max_side_pixels: int) -> Image.Image:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            image.thumbnail((max_side_pixels, max_side_pixels))
-            return _copy_upright_pixels(image)
+            # Pillow's conversions clip 16-bit grey values instead of scaling them.
+            source = image.point(_scale_to_8_bits).convert("L") if image.mode == "I;16" else image
+            source.thumbnail((max_side_pixels, max_side_pixels))
+            return _copy_upright_pixels(source)
     except Image.DecompressionBombError as error:
         message = f"The image has more than {MAX_PIXEL_COUNT:,} pixels."
         raise ValidationError(message, code="too_many_pixels") from error
@@ -30,6 +32,10 @@ def _decode_image(content: bytes, max_side_pixels: int) -> Image.Image:
         # Pillow's decoders report damaged data with many unrelated exception types.
         message = f"The body is not a complete image in one of {', '.join(ACCEPTED_FORMATS)}."
         raise ValidationError(message, code="invalid_image") from error
+
+
+def _scale_to_8_bits(value: int) -> float:
+    return value / 256
 
 
 def _copy_upright_pixels(source: Image.Image) -> Image.Image:

@@ -53,5 +53,8 @@ def _get_own_photo(request: Request, photo_id: UUID) -> Photo:
 
 def _build_jpeg_response(file: FieldFile) -> HttpResponse:
     headers = {"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
-    with file.open():
-        return HttpResponse(file.read(), content_type="image/jpeg", headers=headers)
+    try:
+        with file.open():
+            return HttpResponse(file.read(), content_type="image/jpeg", headers=headers)
+    except FileNotFoundError as error:
+        raise NotFound from error

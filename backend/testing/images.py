@@ -3,9 +3,9 @@ from io import BytesIO
 from PIL import Image
 
 
-def build_image(size=(64, 48), image_format="JPEG", mode="RGB", **save_options):
+def build_image(size=(64, 48), image_format="JPEG", mode="RGB", color=0, **save_options):
     output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **save_options)
+    Image.new(mode, size, color).save(output, image_format, **save_options)
     return output.getvalue()
 
 

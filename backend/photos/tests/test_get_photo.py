@@ -1,3 +1,5 @@
+from shutil import rmtree
+
 from testing.assertions import assert_error
 from testing.records import create_id
 
@@ -22,3 +24,9 @@ def test_requires_access_token(client, photo_id):
 
 def test_other_account_receives_nothing(other_account, photo_id):
     assert_error(other_account.client.get(f"/photos/{photo_id}"), 404, "not_found")
+
+
+def test_reports_missing_file(device, photo_id, media_root):
+    rmtree(media_root)
+
+    assert_error(device.client.get(f"/photos/{photo_id}"), 404, "not_found")

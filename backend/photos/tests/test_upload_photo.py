@@ -1,4 +1,5 @@
 import struct
+from shutil import rmtree
 from unittest.mock import patch
 
 import pytest
@@ -62,6 +63,21 @@ def test_fills_transparent_pixels_with_white(device):
     response = upload_and_download(device, build_image(image_format="PNG", mode="RGBA"))
 
     assert open_image(response).getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_scales_16_bit_grey_values(device):
+    content = build_image(image_format="PNG", mode="I;16", color=128 * 256)
+
+    assert open_image(upload_and_download(device, content)).getpixel((0, 0)) == (128, 128, 128)
+
+
+@pytest.mark.parametrize("route_suffix", ["", "/thumbnail"])
+def test_repeated_upload_restores_missing_file(device, photo_id, media_root, route_suffix):
+    rmtree(media_root)
+
+    device.upload_photo(photo_id, build_image())
+
+    assert device.client.get(f"/photos/{photo_id}{route_suffix}").status_code == 200
 
 
 def test_limits_longest_side(device):
