@@ -10,6 +10,8 @@ class RedactingFormatter(logging.Formatter):
         # Celery logs a failed or retried task with the exception's repr() as the argument `exc`.
         if isinstance(record.args, dict) and "exc" in record.args:
             record.args = {**record.args, "exc": str(record.args["exc"]).partition("(")[0]}
+        # Another handler's formatter may have cached the traceback with its message.
+        record.exc_text = None
         return super().format(record)
 
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
