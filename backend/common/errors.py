@@ -5,9 +5,9 @@ from itertools import islice
 from typing import Any, TypedDict
 
 from django.conf import settings
-from django.core.exceptions import RequestDataTooBig
+from django.core.exceptions import RequestDataTooBig, TooManyFieldsSent
 from rest_framework import status
-from rest_framework.exceptions import APIException, AuthenticationFailed
+from rest_framework.exceptions import APIException, AuthenticationFailed, ParseError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
@@ -63,6 +63,8 @@ def _iterate_errors(detail: Any, path: tuple[str, ...]) -> Iterator[FieldError]:
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, RequestDataTooBig):
         exception = PayloadTooLarge(max_bytes=settings.DATA_UPLOAD_MAX_MEMORY_SIZE)
+    elif isinstance(exception, TooManyFieldsSent):
+        exception = ParseError("The query string has too many parameters.")
     elif isinstance(exception, jwt_exceptions.TokenError | jwt_exceptions.AuthenticationFailed):
         exception = InvalidToken()
 

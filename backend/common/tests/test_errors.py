@@ -43,3 +43,7 @@ def test_message_names_path_of_nested_field(device):
         "code": "required",
         "message": "changes.0.changeId: This field is required.",
     }
+
+
+def test_too_many_query_parameters_is_400(device):
+    assert_error(device.client.get("/sync/pull", {"since": [""] * 1001}), 400, "parse_error")
