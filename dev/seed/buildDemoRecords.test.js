@@ -1,9 +1,9 @@
 import { validateEvent } from '../../src/domain/validation/event';
-import { validateZone } from '../../src/domain/validation/zone';
+import { validateShape } from '../../src/domain/validation/shape';
 import { buildDemoRecords } from './buildDemoRecords';
 
-test('the demo zones are valid', () => {
-  expect(buildDemoRecords().zone.flatMap((zone) => Object.values(validateZone(zone)))).toEqual([]);
+test('the demo zones have valid shapes', () => {
+  expect(buildDemoRecords().zone.flatMap((zone) => Object.values(validateShape(zone)))).toEqual([]);
 });
 
 describe.each(['2027-01-08T07:00:00.000Z', '2027-06-30T13:00:00.000Z', '2027-06-30T15:00:00.000Z'])('at %s', (now) => {

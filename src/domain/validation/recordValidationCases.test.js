@@ -4,8 +4,9 @@ import { validateActiveRun } from './activeRun';
 import { validateEvent } from './event';
 import { validateFarm } from './farm';
 import { validatePump } from './pump';
+import { validateShape } from './shape';
 import { validateWaterSource } from './waterSource';
-import { validateZone } from './zone';
+import { validateZoneDetails } from './zone';
 
 // The server's tests read the same file, so a rule cannot change on one side alone.
 const { baseRecords, cases, nameKeys, now } = validationCases;
@@ -14,7 +15,7 @@ const { baseRecords, cases, nameKeys, now } = validationCases;
 const VALIDATORS_BY_TABLE = {
   farm: validateFarm,
   waterSource: validateWaterSource,
-  zone: validateZone,
+  zone: (zone) => ({ ...validateZoneDetails(zone), ...validateShape(zone) }),
   pump: validatePump,
   activeRun: validateActiveRun,
   irrigationEvent: validateEvent,

@@ -1,6 +1,5 @@
 import { MAX_FIELD_LABEL_COUNT } from '../limits';
 import { collectErrors } from './collectErrors';
-import { validateShape } from './shape';
 import { validateNotes, validateOptionalName, validateRequiredName } from './text';
 
 function validateFieldLabels(fieldLabels = []) {
@@ -10,7 +9,7 @@ function validateFieldLabels(fieldLabels = []) {
   return fieldLabels.map(validateOptionalName).find(Boolean);
 }
 
-/** Validates the fields of a zone other than its shape. */
+/** Validates the fields of a zone other than its shape. The repository checks that its name is unique. */
 export function validateZoneDetails(zone) {
   return collectErrors({
     name: validateRequiredName(zone.name),
@@ -18,9 +17,4 @@ export function validateZoneDetails(zone) {
     fieldLabels: validateFieldLabels(zone.fieldLabels),
     notes: validateNotes(zone.notes),
   });
-}
-
-/** Validates one record. The uniqueness of its name depends on other records, so the repository checks it. */
-export function validateZone(zone) {
-  return { ...validateZoneDetails(zone), ...validateShape(zone) };
 }

@@ -1,10 +1,10 @@
 import { buildZone } from '../../../test/builders';
-import { validateZone } from './zone';
+import { validateZoneDetails } from './zone';
 
-test('validateZone accepts a zone with every field at its limit', () => {
+test('validateZoneDetails accepts a zone with every field at its limit', () => {
   const label = 'x'.repeat(60);
   const zone = buildZone({ name: label, crop: label, fieldLabels: Array(20).fill(label), notes: 'x'.repeat(2000) });
-  expect(validateZone(zone)).toEqual({});
+  expect(validateZoneDetails(zone)).toEqual({});
 });
 
 test.each([
@@ -14,7 +14,6 @@ test.each([
   ['fieldLabels', 'tooManyFieldLabels', Array(21).fill('7A')],
   ['fieldLabels', 'tooLong', ['x'.repeat(61)]],
   ['notes', 'tooLong', 'x'.repeat(2001)],
-  ['boundary', 'tooFewVertices', []],
-])('validateZone reports the field %s with %s', (field, code, value) => {
-  expect(validateZone(buildZone({ [field]: value }))).toEqual({ [field]: expect.objectContaining({ code }) });
+])('validateZoneDetails reports the field %s with %s', (field, code, value) => {
+  expect(validateZoneDetails(buildZone({ [field]: value }))).toEqual({ [field]: expect.objectContaining({ code }) });
 });
