@@ -1,11 +1,9 @@
 import Big from 'big.js';
 
-export const FLOW_UNIT_SYMBOLS = { cubicMetersPerHour: 'm³/h', litersPerSecond: 'L/s', megalitersPerDay: 'ML/day' };
-
-export const FLOW_UNITS = Object.keys(FLOW_UNIT_SYMBOLS);
-
 const M3_PER_DAY_BY_UNIT = { cubicMetersPerHour: 24, litersPerSecond: 86.4, megalitersPerDay: 1000 };
 const HOURS_PER_DAY = 24;
+
+export const FLOW_UNITS = Object.keys(M3_PER_DAY_BY_UNIT);
 
 // 1 ML/day is 41.666… m³/h. This precision drops the error of storing that in a double.
 const SIGNIFICANT_DIGITS = 14;

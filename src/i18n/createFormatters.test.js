@@ -26,7 +26,7 @@ test('formatMoneyRate keeps fractions of a minor unit', () => {
 });
 
 test("formatArea follows the device's region", () => {
-  expect(buildFormatters({ languageTag: 'de-DE' }).formatArea(1022.5)).toBe('1.022,50 ha');
+  expect(buildFormatters({ languageTag: 'de-DE' }).formatArea(1022.5)).toBe('1.022,50\u00a0ha');
 });
 
 test("formatDayAndTime uses the farm's time zone", () => {
@@ -43,9 +43,9 @@ test('formatDateRange ends on the day before the exclusive end', () => {
 });
 
 test.each([
-  [0.5, '30 min'],
-  [2.25, '2 h 15 min'],
-  [2.9999, '3 h'],
+  [0.5, '30\u00a0min'],
+  [2.25, '2\u00a0h\u00a015\u00a0min'],
+  [2.9999, '3\u00a0h'],
 ])('formatDuration formats %d hours as %s', (durationH, expected) => {
   expect(buildFormatters().formatDuration(durationH)).toBe(expected);
 });

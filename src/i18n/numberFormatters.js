@@ -1,4 +1,4 @@
-import { convertFlowFromM3h, FLOW_UNIT_SYMBOLS } from '../domain/flowUnits';
+import { convertFlowFromM3h } from '../domain/flowUnits';
 import { METER_UNITS_BY_FACTOR } from '../domain/meters';
 import { getCurrencyExponent, toMajorUnits } from '../domain/money';
 import { roundTo } from '../domain/numbers';
@@ -6,8 +6,11 @@ import { roundTo } from '../domain/numbers';
 const MISSING_VALUE = '–';
 const RATE_EXTRA_DECIMALS = 4;
 
+// The no-break space keeps a figure and its unit on one line.
+const appendUnit = (text, unit) => `${text}\u00a0${unit}`;
+
 /** Returns the number and money formatters for a device locale and a farm currency. `null` formats as a dash. */
-export function createNumberFormatters({ locale, currency }) {
+export function createNumberFormatters({ locale, currency, i18n }) {
   const exponent = getCurrencyExponent(currency);
   // Constructing an Intl.NumberFormat costs far more than calling one.
   const formatCache = new Map();
@@ -39,11 +42,11 @@ export function createNumberFormatters({ locale, currency }) {
     formatFixed,
     formatNumber,
     formatVolumeNumber,
-    formatVolume: (volumeM3) => `${formatVolumeNumber(volumeM3)} m³`,
-    formatArea: (areaHa) => `${formatFixed(areaHa, 2)} ha`,
-    formatDepth: (depthMm) => `${formatFixed(depthMm, 1)} mm`,
+    formatVolume: (volumeM3) => appendUnit(formatVolumeNumber(volumeM3), 'm³'),
+    formatArea: (areaHa) => appendUnit(formatFixed(areaHa, 2), 'ha'),
+    formatDepth: (depthMm) => appendUnit(formatFixed(depthMm, 1), 'mm'),
     formatFlowRate: ({ flowRateM3h, flowUnit }) =>
-      `${formatNumber(convertFlowFromM3h(flowRateM3h, flowUnit), 3)} ${FLOW_UNIT_SYMBOLS[flowUnit]}`,
+      appendUnit(formatNumber(convertFlowFromM3h(flowRateM3h, flowUnit), 3), i18n.t(`flowUnits.${flowUnit}`)),
     formatMeterUnit: (factorM3) => METER_UNITS_BY_FACTOR.get(factorM3) ?? `×${formatNumber(factorM3, 6)} m³`,
     formatMoney: (minorUnits) => formatMinorUnits(minorUnits, 'currency'),
     formatMoneyNumber: (minorUnits) => formatMinorUnits(minorUnits, 'decimal'),

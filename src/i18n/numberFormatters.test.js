@@ -10,5 +10,5 @@ test('rounds a tie up when Intl.NumberFormat rounds it to even, as on iOS', () =
       (languageTag, options) => new NumberFormat(languageTag, { ...options, roundingMode: 'halfEven' }),
     );
   const { formatDepth } = createNumberFormatters({ locale: { languageTag: 'en-US' }, currency: 'USD' });
-  expect(formatDepth(12.25)).toBe('12.3 mm');
+  expect(formatDepth(12.25)).toBe('12.3\u00a0mm');
 });

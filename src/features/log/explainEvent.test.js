@@ -12,16 +12,16 @@ function getExplanation(overrides) {
 
 describe('explainEvent', () => {
   test.each([
-    ['flow rate and duration', { durationH: 1.5 }, '100 m³/h × 1.5 h'],
+    ['flow rate and duration', { durationH: 1.5 }, '100\u00a0m³/h × 1.5 h'],
     [
       'readings',
       { volumeSource: 'meter', startMeterReading: 120, endMeterReading: 148, meterFactorM3: 10 },
-      '(148 − 120) × 10 m³',
+      '(148 − 120) × 10\u00a0m³',
     ],
     [
       'a rollover',
       { volumeSource: 'meter', startMeterReading: 99_900, endMeterReading: 180, meterFactorM3: 1 },
-      '(180 + 100,000 − 99,900) × 1 m³',
+      '(180 + 100,000 − 99,900) × 1\u00a0m³',
     ],
     ['a typed volume', { volumeSource: 'meter' }, null],
     ['an event without a stored flow rate', { flowRateM3h: null }, null],
@@ -46,6 +46,6 @@ describe('explainEvent', () => {
   });
 
   test('derives the depth from the volume and the area', () => {
-    expect(getExplanation().depth).toMatchObject({ result: '3.0 mm', formula: '300 m³ ÷ 10.00 ha' });
+    expect(getExplanation().depth).toMatchObject({ result: '3.0\u00a0mm', formula: '300 m³ ÷ 10.00\u00a0ha' });
   });
 });

@@ -8,7 +8,7 @@ import { FormPage } from '../../../components/common/FormPage';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { SelectField } from '../../../components/common/SelectField';
 import { SPACE } from '../../../constants/metrics';
-import { FLOW_UNIT_SYMBOLS, FLOW_UNITS } from '../../../domain/flowUnits';
+import { FLOW_UNITS } from '../../../domain/flowUnits';
 import { METER_FACTORS_M3 } from '../../../domain/meters';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRemovalPrompts } from '../../archive/hooks/useRemovalPrompts';
@@ -49,7 +49,7 @@ export function PumpForm({ title, zones, waterSources, ...formOptions }) {
           form={form}
           name="flowRate"
           label={t('editor.flowRate')}
-          unit={FLOW_UNIT_SYMBOLS[flowUnit]}
+          unit={t(`flowUnits.${flowUnit}`)}
           inputMode="decimal"
         />
         <Field
@@ -62,7 +62,7 @@ export function PumpForm({ title, zones, waterSources, ...formOptions }) {
             label={t('editor.flowUnit')}
             values={FLOW_UNITS}
             selectedValue={flowUnit}
-            getLabel={(unit) => FLOW_UNIT_SYMBOLS[unit]}
+            getLabel={(unit) => t(`flowUnits.${unit}`)}
             onSelect={selectFlowUnit}
           />
         </Field>
