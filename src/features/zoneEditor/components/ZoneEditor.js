@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useZoneForm } from '../hooks/useZoneForm';
-import { EditorLayout } from './EditorLayout';
+import { ZoneEditorLayout } from './ZoneEditorLayout';
 
 export function ZoneEditor({ zoneId, storedZone, zones, draft, camera }) {
   const { t } = useTranslation('zoneEditor');
@@ -17,7 +17,7 @@ export function ZoneEditor({ zoneId, storedZone, zones, draft, camera }) {
   const { form, isSaving } = useZoneForm({ zoneId, recordId, storedZone, otherZones, draft });
 
   return (
-    <EditorLayout
+    <ZoneEditorLayout
       title={t(storedZone ? 'editTitle' : 'newTitle')}
       form={form}
       isSaving={isSaving}

@@ -32,7 +32,7 @@ function TracingFooter({ onNext }) {
  * The form stands beside the map on a tablet. On a phone it is a second step, so that the keyboard never hides the map.
  * The map stays mounted through both steps and a rotation, because a new one loses the camera and cannot load offline.
  */
-export function EditorLayout({ title, onClose, camera, ...detailsProps }) {
+export function ZoneEditorLayout({ title, onClose, camera, ...detailsProps }) {
   const { form, otherZones } = detailsProps;
   const { t } = useTranslation('zoneEditor');
   const { isTablet, insets } = useLayout();
