@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { appState } from '../../src/adapters/appState';
-import { localization } from '../../src/adapters/localization';
 import { network } from '../../src/adapters/network';
 import { sqlite } from '../../src/adapters/sqlite';
 import { backButton } from './backButton';
 import { DateTimePicker } from './DateTimePicker';
 import { documentPicker } from './documentPicker';
+import { localization } from './localization';
 import { location } from './location';
 import { MapView } from './map/MapView';
 import { photos } from './photos';
