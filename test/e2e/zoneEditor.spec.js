@@ -106,7 +106,7 @@ test('a pivot with a typed radius is within 0.1% of its circle', async ({ openDe
   await editor.getButton('Done').click();
   await editor.saveAs('East Pivot');
 
-  await expect(page.getByRole('button', { name: /^East Pivot,/ })).toContainText(/50\.2[2-7] ha/);
+  await expect(page.getByRole('button', { name: /^East Pivot,/ })).toContainText(/50\.2[2-7]\sha/);
 });
 
 test("dragging a pivot's edge changes its radius", async ({ openDevice }) => {
