@@ -2,7 +2,8 @@
 import { execSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
-import { API_PORT, API_URL, APP_PORT } from './addresses.js';
+import { API_PORT, APP_PORT } from './addresses.js';
+import { PREVIEW_ENVIRONMENT } from './previewEnvironment.mjs';
 
 const PYTHON = 'poetry -C backend run python';
 
@@ -11,7 +12,7 @@ const PREVIEW_COMMANDS = [
   {
     name: 'app',
     command: `expo start dev/preview --localhost --port ${APP_PORT}`,
-    env: { EXPO_PUBLIC_API_URL: API_URL },
+    env: PREVIEW_ENVIRONMENT,
   },
 ];
 
